@@ -1,0 +1,26 @@
+import { addCalendarDays, type CalendarDate } from '@/lib/dates';
+import type { Referral, ReferralStatus, Urgency } from '@/lib/records';
+
+export const FOLLOW_UP_DAYS: Record<Urgency, number> = { routine: 7, urgent: 2, emergency: 1 };
+
+export const OPEN_REFERRAL_STATUSES: ReferralStatus[] = ['open', 'received'];
+export const CLOSED_REFERRAL_STATUSES: ReferralStatus[] = ['completed', 'cancelled'];
+
+const NEXT_STATUSES: Partial<Record<ReferralStatus, ReferralStatus[]>> = {
+  open: ['received', 'cancelled'],
+  received: ['completed', 'cancelled'],
+};
+
+export function getFollowUpDueDate(urgency: Urgency, referralDate: CalendarDate): CalendarDate {
+  return addCalendarDays(referralDate, FOLLOW_UP_DAYS[urgency]);
+}
+
+/** Returns the statuses that the holder of this copy may set. A receiver's copy cannot be cancelled. */
+export function getAllowedStatuses(referral: Pick<Referral, 'status' | 'incoming'>): ReferralStatus[] {
+  const statuses = NEXT_STATUSES[referral.status] ?? [];
+  return referral.incoming === null ? statuses : statuses.filter((status) => status !== 'cancelled');
+}
+
+export function isNoteRequired(status: ReferralStatus): boolean {
+  return status === 'cancelled';
+}
