@@ -1,0 +1,56 @@
+"""The application factory."""
+
+from flask import Flask
+from flask_compress import Compress
+
+from hodi import health
+from hodi.activity import routes as activity_routes
+from hodi.api.error_handlers import register_error_handlers
+from hodi.auth import routes as auth_routes
+from hodi.config import Settings
+from hodi.dashboard import routes as dashboard_routes
+from hodi.db import build_engine_url, db
+from hodi.directory import routes as directory_routes
+from hodi.exports import routes as export_routes
+from hodi.invites import routes as invite_routes
+from hodi.patients import routes as patient_routes
+from hodi.redis_client import init_redis
+from hodi.sync import routes as sync_routes
+from hodi.users import routes as user_routes
+
+
+def register_blueprints(app: Flask) -> None:
+    for module in (
+        activity_routes,
+        auth_routes,
+        dashboard_routes,
+        directory_routes,
+        export_routes,
+        health,
+        invite_routes,
+        patient_routes,
+        sync_routes,
+        user_routes,
+    ):
+        app.register_blueprint(module.blueprint)
+
+
+def create_app(settings: Settings | None = None) -> Flask:
+    """Create the API. Without `settings`, they are read from the environment."""
+    settings = settings or Settings()
+    app = Flask("hodi", static_folder=None)
+    app.extensions["settings"] = settings
+    app.config.update(
+        SQLALCHEMY_DATABASE_URI=build_engine_url(settings.database_url),
+        # hide_parameters keeps patient data out of exception messages, and so out of the logs.
+        SQLALCHEMY_ENGINE_OPTIONS={"pool_pre_ping": True, "hide_parameters": True},
+        COMPRESS_ALGORITHM=["br", "gzip"],
+        COMPRESS_BR_LEVEL=5,
+        COMPRESS_MIMETYPES=["application/json"],
+    )
+    db.init_app(app)
+    init_redis(app, settings.redis_url)
+    Compress(app)
+    register_error_handlers(app)
+    register_blueprints(app)
+    return app

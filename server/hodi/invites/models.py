@@ -1,0 +1,20 @@
+from datetime import datetime
+
+from sqlalchemy import Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from hodi.clock import get_now
+from hodi.db import TenantModel
+
+
+class Invite(TenantModel):
+    __tablename__ = "invites"
+    __table_args__ = (Index(None, "org_id", "email"),)
+
+    email: Mapped[str]
+    full_name: Mapped[str]
+    area: Mapped[str | None]
+    code_hash: Mapped[str] = mapped_column(unique=True)
+    expires_at: Mapped[datetime]
+    used_at: Mapped[datetime | None]
+    created_at: Mapped[datetime] = mapped_column(default=get_now)

@@ -1,0 +1,5 @@
+"""The API's WSGI entry point."""
+
+from hodi.app import create_app
+
+app = create_app()

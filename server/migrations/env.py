@@ -1,0 +1,15 @@
+"""Runs the migrations against DATABASE_URL, or the `database_url` attribute of the config."""
+
+from alembic import context
+from sqlalchemy import NullPool, create_engine
+
+from hodi.config import DatabaseSettings
+from hodi.db import build_engine_url
+from hodi.models import metadata
+
+database_url = context.config.attributes.get("database_url") or DatabaseSettings().database_url
+
+with create_engine(build_engine_url(database_url), poolclass=NullPool).connect() as connection:
+    context.configure(connection=connection, target_metadata=metadata)
+    with context.begin_transaction():
+        context.run_migrations()
