@@ -15,7 +15,7 @@ ExportStatus = Literal["queued", "running", "ready", "failed"]
 
 
 class Export(TenantModel):
-    """A large export, which the worker builds."""
+    """A requested export. Only a large one, which the worker builds, is stored."""
 
     __tablename__ = "exports"
     __table_args__ = (
@@ -36,6 +36,10 @@ class Export(TenantModel):
     byte_count: Mapped[int | None] = mapped_column(BigInteger)
     created_at: Mapped[datetime] = mapped_column(default=get_now)
     expires_at: Mapped[datetime]
+
+    @property
+    def file_name(self) -> str:
+        return f"hodi-{self.dataset}-{self.start_date}-to-{self.end_date}.{self.format}"
 
 
 class ExportChunk(TenantModel):
