@@ -1,0 +1,5 @@
+import { startServers } from './support/startServers';
+
+export default function setUpTests(): Promise<() => Promise<void>> {
+  return startServers({ withDemoData: false });
+}

@@ -1,0 +1,8 @@
+import { expect } from '@/e2e/support/fixtures';
+
+import { defineScene } from './scene';
+
+defineScene('first launch', null, async ({ phone, t, capture }) => {
+  await expect(phone.getButton(t('common.continue'))).toBeVisible();
+  await capture('welcome');
+});

@@ -1,0 +1,102 @@
+import { expect, type Browser, type Locator, type Page } from '@playwright/test';
+
+import type { Login } from '@/dev/testLogins';
+
+import { createTranslator, type Translate } from './translate';
+
+const DEFAULT_WIDTH = 360;
+const DEFAULT_HEIGHT = 780;
+const METRO_SOCKET_PATTERN = /\/(hot|message)$/;
+
+export interface PhoneOptions {
+  /** The device locale, such as `fr-SN`. */
+  locale?: string;
+  width?: number;
+  fontScale?: number;
+  /** An IANA name. The default is this machine's time zone. */
+  timeZone?: string;
+}
+
+/** One install of the app: the preview in a browser context of its own. */
+export class Phone {
+  private constructor(
+    readonly page: Page,
+    /** Returns the app's string for a key, in the language that the device locale selects. */
+    readonly t: Translate,
+    private readonly startPath: string,
+  ) {}
+
+  static async open(browser: Browser, options: PhoneOptions = {}): Promise<Phone> {
+    const { locale = 'en', width = DEFAULT_WIDTH, fontScale = 1, timeZone } = options;
+    const context = await browser.newContext({
+      locale,
+      timezoneId: timeZone,
+      viewport: { width, height: DEFAULT_HEIGHT },
+      deviceScaleFactor: 2,
+    });
+    // Unanswered, so that editing a file does not reload a preview that Metro serves.
+    await context.routeWebSocket(METRO_SOCKET_PATTERN, () => {});
+    const phone = new Phone(await context.newPage(), createTranslator(locale), `/?fontScale=${fontScale}`);
+    await phone.restart();
+    return phone;
+  }
+
+  /** Starts the app again with its stored data. The browser must be online to load it. */
+  async restart(): Promise<void> {
+    await this.page.goto(this.startPath);
+  }
+
+  goOffline(): Promise<void> {
+    return this.page.context().setOffline(true);
+  }
+
+  goOnline(): Promise<void> {
+    return this.page.context().setOffline(false);
+  }
+
+  getButton(name: string): Locator {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  /** Ignores the screens beneath the current one, which stay in the document. */
+  getField(label: string): Locator {
+    return this.page.getByLabel(label, { exact: true }).filter({ visible: true });
+  }
+
+  /** Ignores the screens beneath the current one, which stay in the document. */
+  getText(text: string | RegExp): Locator {
+    return this.page.getByText(text).filter({ visible: true });
+  }
+
+  async openTab(name: string): Promise<void> {
+    await this.page.getByRole('tab', { name }).click();
+  }
+
+  /** Goes from Welcome through the sign-in form, and returns after the first download. */
+  async signIn({ email, password }: Login): Promise<void> {
+    await this.getButton(this.t('common.continue')).click();
+    await this.getField(this.t('auth.email')).fill(email);
+    await this.getField(this.t('auth.password')).fill(password);
+    await Promise.all([this.waitForPull(), this.getButton(this.t('auth.signIn')).click()]);
+    await expect(this.page.getByRole('tablist').first()).toBeVisible();
+  }
+
+  /** Resolves at the last page of the next successful pull. Call it before the action that causes one. */
+  async waitForPull(): Promise<void> {
+    await this.page.waitForResponse(
+      async (response) =>
+        response.url().includes('/sync/pull') &&
+        response.request().method() === 'GET' &&
+        response.ok() &&
+        !(await response.json()).hasMore,
+    );
+  }
+
+  async setHeight(height = DEFAULT_HEIGHT): Promise<void> {
+    await this.page.setViewportSize({ width: this.page.viewportSize()?.width ?? DEFAULT_WIDTH, height });
+  }
+
+  close(): Promise<void> {
+    return this.page.context().close();
+  }
+}

@@ -1,0 +1,33 @@
+import { test as base } from '@playwright/test';
+
+import { createChw, createOrganization, type Account } from '@/dev/api/accounts';
+
+import { API_URL } from './addresses';
+import { Phone, type PhoneOptions } from './Phone';
+
+export { expect } from '@playwright/test';
+
+interface Fixtures {
+  /** The admin of an organization that exists only for this test. */
+  admin: Account;
+  /** A CHW in the organization of `admin`. */
+  chw: Account;
+  /** Opens a fresh install. Each call is another phone, with its own storage and network. */
+  openPhone: (options?: PhoneOptions) => Promise<Phone>;
+}
+
+export const test = base.extend<Fixtures>({
+  admin: async ({}, provide) => provide(await createOrganization(API_URL)),
+
+  chw: async ({ admin }, provide) => provide(await createChw(admin)),
+
+  openPhone: async ({ browser }, provide) => {
+    const phones: Phone[] = [];
+    await provide(async (options) => {
+      const phone = await Phone.open(browser, options);
+      phones.push(phone);
+      return phone;
+    });
+    await Promise.all(phones.map((phone) => phone.close()));
+  },
+});
