@@ -45,6 +45,11 @@ class Actor:
         return self.user.role == "admin"
 
 
+def ensure_active(user: User) -> None:
+    if user.status != "active":
+        raise ApiError(403, ErrorCode.ACCOUNT_DEACTIVATED, "The user is deactivated.")
+
+
 def authenticate_token(access_token: str) -> Actor:
     claims = verify_access_token(access_token)
     row = db.session.execute(
@@ -53,8 +58,7 @@ def authenticate_token(access_token: str) -> Actor:
     if row is None:
         raise ApiError(401, ErrorCode.SESSION_EXPIRED, "The session was revoked.")
     user, organization = row
-    if user.status != "active":
-        raise ApiError(403, ErrorCode.ACCOUNT_DEACTIVATED, "The user is deactivated.")
+    ensure_active(user)
     return Actor(user, organization, claims.session_id)
 
 

@@ -13,6 +13,7 @@ from hodi.errors import ApiError, ErrorCode
 
 ALGORITHM = "HS256"
 ACCESS_AUDIENCE = "access"
+REFRESH_AUDIENCE = "refresh"
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 
 
@@ -22,6 +23,10 @@ class AccessClaims:
     org_id: UUID
 
 
+def get_signing_key() -> str:
+    return get_settings().secret_key.get_secret_value()
+
+
 def issue_access_token(session: AuthSession) -> str:
     claims = {
         "aud": ACCESS_AUDIENCE,
@@ -29,14 +34,14 @@ def issue_access_token(session: AuthSession) -> str:
         "org": session.org_id.hex,
         "exp": get_now() + ACCESS_TOKEN_LIFETIME,
     }
-    return jwt.encode(claims, get_settings().secret_key.get_secret_value(), ALGORITHM)
+    return jwt.encode(claims, get_signing_key(), ALGORITHM)
 
 
 def verify_access_token(token: str) -> AccessClaims:
     try:
         claims = jwt.decode(
             token,
-            get_settings().secret_key.get_secret_value(),
+            get_signing_key(),
             algorithms=[ALGORITHM],
             audience=ACCESS_AUDIENCE,
             options={"require": ["exp"]},
@@ -46,3 +51,20 @@ def verify_access_token(token: str) -> AccessClaims:
             401, ErrorCode.INVALID_TOKEN, "The access token is missing, invalid or expired."
         ) from None
     return AccessClaims(session_id=UUID(claims["sid"]), org_id=UUID(claims["org"]))
+
+
+def issue_refresh_token(session: AuthSession) -> str:
+    """The token has no expiry of its own: the session's last use decides."""
+    claims = {"aud": REFRESH_AUDIENCE, "sid": session.id.hex}
+    return jwt.encode(claims, get_signing_key(), ALGORITHM)
+
+
+def read_refresh_token(token: str) -> UUID:
+    """Verify `token` and return its session id."""
+    try:
+        claims = jwt.decode(
+            token, get_signing_key(), algorithms=[ALGORITHM], audience=REFRESH_AUDIENCE
+        )
+    except jwt.InvalidTokenError:
+        raise ApiError(401, ErrorCode.SESSION_EXPIRED, "The refresh token is invalid.") from None
+    return UUID(claims["sid"])
