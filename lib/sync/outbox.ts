@@ -1,4 +1,4 @@
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, isNull, ne } from 'drizzle-orm';
 
 import type { Reader, Transaction } from '@/lib/db/database';
 import { outbox } from '@/lib/db/schema';
@@ -71,4 +71,21 @@ export function reissueOutboxItem(
 
 export async function deleteOutboxItem(transaction: Transaction, item: OutboxItem): Promise<void> {
   await transaction.delete(outbox).where(eq(outbox.sequence, item.sequence));
+}
+
+/** Returns the IDs of the records that the server does not have yet. */
+export async function readUncreatedIds(reader: Reader): Promise<Set<string>> {
+  const items = await reader
+    .select({ entityId: outbox.entityId })
+    .from(outbox)
+    .where(and(isNull(outbox.baseRecord), isPendingEdit));
+  return new Set(items.map((item) => item.entityId));
+}
+
+/** Replaces the pending edits of `item`'s record with `item`. */
+export async function replacePendingEdits(transaction: Transaction, item: NewOutboxItem): Promise<void> {
+  await transaction
+    .delete(outbox)
+    .where(and(eq(outbox.entityId, item.payload.id), eq(outbox.entityType, item.entityType), isPendingEdit));
+  await insertOutboxItem(transaction, item);
 }
