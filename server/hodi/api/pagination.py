@@ -8,7 +8,7 @@ from uuid import UUID
 
 from pydantic import AwareDatetime, Field, TypeAdapter
 from pydantic_core import from_json, to_json
-from sqlalchemy import Date, DateTime, Row, Select, Uuid, tuple_
+from sqlalchemy import Date, DateTime, Select, Uuid, tuple_
 from sqlalchemy import Text as TextColumn
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -32,7 +32,7 @@ class PageQuery(Schema):
 
 
 class Page(NamedTuple):
-    rows: Sequence[Row[*tuple[Any, ...]]]
+    rows: list[Any]
     next_cursor: str | None
 
 
@@ -58,11 +58,12 @@ def fetch_page(
     if query.cursor:
         key, cursor_key = tuple_(*sort_key), decode_cursor(query.cursor, sort_key)
         statement = statement.where(key < cursor_key if descending else key > cursor_key)
-    rows = db.session.execute(
+    result = db.session.execute(
         statement.add_columns(*(column.label(None) for column in sort_key))
         .order_by(*(column.desc() if descending else column for column in sort_key))
         .limit(query.limit + 1)
-    ).all()
+    )
+    rows = list(result)
     if len(rows) <= query.limit:
         return Page(rows, None)
     last_key = rows[query.limit - 1][-len(sort_key) :]

@@ -19,6 +19,7 @@ from hodi.directory.schemas import (
     TaskPage,
 )
 from hodi.patients.models import Patient, format_short_code
+from hodi.patients.schemas import Patient as PatientRecord
 from hodi.patients.search_text import fold_text
 from hodi.referrals.models import Referral
 from hodi.screenings.models import Screening
@@ -93,7 +94,7 @@ def fetch_tasks(org_id: UUID, query: TaskListQuery) -> TaskPage:
 def load_patient_history(org_id: UUID, patient_id: UUID) -> PatientHistory:
     screenings = scope_to_tenant(select(Screening.__table__), Screening, org_id)
     return PatientHistory(
-        patient=get_tenant_record(Patient, patient_id, org_id),
+        patient=PatientRecord.model_validate(get_tenant_record(Patient, patient_id, org_id)),
         screenings=load_rows(screenings.where(Screening.patient_id == patient_id)),
         referrals=load_rows(select_referrals(org_id).where(Referral.patient_id == patient_id)),
         tasks=load_rows(select_tasks(org_id).where(Task.patient_id == patient_id)),

@@ -17,7 +17,7 @@ MAX_GRID_LINE_COUNT = 5
 METER_HEIGHT = 6
 
 LOGO_VIEWBOX_SIZE = 96
-LOGO_HOUSE_POINTS = [48, 20, 19, 45, 26, 45, 26, 74, 70, 74, 70, 45, 77, 45]
+LOGO_HOUSE_POINTS: list[float] = [48, 20, 19, 45, 26, 45, 26, 74, 70, 74, 70, 45, 77, 45]
 LOGO_HEART_PATH = (
     "M48 66C39 60 35 55.5 35 50.5a7 7 0 0 1 13-3.6 7 7 0 0 1 13 3.6C61 55.5 57 60 48 66z"
 )
@@ -61,7 +61,7 @@ def draw_bar_chart(
 ) -> Drawing:
     chart = VerticalBarChart()
     chart.x, chart.y = 36, 20
-    chart.width, chart.height = theme.CONTENT_WIDTH - 48, CHART_HEIGHT - 26
+    chart.width, chart.height = int(theme.CONTENT_WIDTH) - 48, CHART_HEIGHT - 26
     chart.data = [list(counts)]
     chart.bars[0].fillColor = theme.CHART
     chart.bars.strokeColor = None

@@ -1,14 +1,15 @@
 """The figure cards and tables of the PDF summary."""
 
 from collections.abc import Sequence
+from typing import Any
 
-from reportlab.platypus import Flowable, Table
+from reportlab.platypus import Table
 
 from hodi.exports.pdf import theme
 from hodi.exports.pdf.theme import create_paragraph
 
 CARD_GAP = 10
-CORNER_RADII = [10] * 4
+CORNER_RADII = (10, 10, 10, 10)
 
 
 def create_card_row(cards: Sequence[tuple[str, str, str]]) -> Table:
@@ -37,7 +38,7 @@ def create_card_row(cards: Sequence[tuple[str, str, str]]) -> Table:
     return card_row
 
 
-def create_table(rows: Sequence[Sequence[Flowable | str]], column_widths: Sequence[float]) -> Table:
+def create_table(rows: Sequence[list[Any]], column_widths: Sequence[float]) -> Table:
     """Return a full-width table whose first row is a header that repeats on each page."""
     table = Table(rows, column_widths, repeatRows=1)
     table.setStyle(
