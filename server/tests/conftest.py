@@ -7,6 +7,7 @@ from uuid import uuid4
 import pytest
 from alembic import command
 from alembic.config import Config
+from redis import Redis
 from sqlalchemy import NullPool, create_engine, text
 from sqlalchemy.orm import Session
 
@@ -65,11 +66,20 @@ def session(engine):
 
 
 @pytest.fixture
-def settings(database_url):
+def redis_key_prefix():
+    prefix = f"hodi-test-{uuid4().hex}:"
+    yield prefix
+    with Redis.from_url(REDIS_URL) as redis:
+        for key in redis.scan_iter(f"{prefix}*", count=10_000):
+            redis.delete(key)
+
+
+@pytest.fixture
+def settings(database_url, redis_key_prefix):
     return Settings(
         database_url=database_url,
         redis_url=REDIS_URL,
-        redis_key_prefix=f"hodi-test-{uuid4().hex}:",
+        redis_key_prefix=redis_key_prefix,
         secret_key="a-secret-key-for-the-test-suite-only",
     )
 

@@ -23,8 +23,8 @@ class AccessClaims:
     org_id: UUID
 
 
-def get_signing_key() -> str:
-    return get_settings().secret_key.get_secret_value()
+def get_signing_key() -> jwt.Key:
+    return jwt.Key.load(get_settings().secret_key.get_secret_value(), ALGORITHM)
 
 
 def issue_access_token(session: AuthSession) -> str:

@@ -31,16 +31,18 @@ def create_worker_app(flask_app: Flask) -> Celery:
             with flask_app.app_context():
                 return self.run(*arguments, **keyword_arguments)
 
-        def on_success(self, *_: Any) -> None:  # type: ignore[override]
+        def on_success(self, *_: Any) -> None:
             logger.info("Job %s succeeded.", self.name)
 
-        def on_retry(self, error: Exception, *_: Any) -> None:  # type: ignore[override]
+        def on_retry(self, error: Exception, *_: Any) -> None:
             logger.warning("Job %s will retry after %s.", self.name, type(error).__name__)
 
-        def on_failure(self, error: Exception, *_: Any) -> None:  # type: ignore[override]
+        def on_failure(self, error: Exception, *_: Any) -> None:
             logger.error("Job %s failed.", self.name, exc_info=error)
 
-    celery_app = Celery("hodi", broker=settings.redis_url, task_cls=FlaskTask, include=JOB_MODULES)
+    celery_app: Celery[Any] = Celery(
+        "hodi", broker=settings.redis_url, task_cls=FlaskTask, include=JOB_MODULES
+    )
     celery_app.conf.update(
         broker_transport_options={
             "global_keyprefix": settings.redis_key_prefix,

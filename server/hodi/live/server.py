@@ -1,7 +1,8 @@
 """The live-update server. It runs apart from the API, since each socket stays open."""
 
 from flask import Flask
-from flask_socketio import ConnectionRefusedError, SocketIO, join_room
+from flask_socketio import SocketIO, join_room
+from socketio import exceptions
 
 from hodi import health
 from hodi.api.schema import Schema, Text
@@ -24,14 +25,14 @@ def authenticate_socket(credentials: object = None) -> None:
     try:
         actor = authenticate_token(SocketCredentials.parse_input(credentials).token)
     except ApiError as error:
-        raise ConnectionRefusedError(error.code) from None
+        raise exceptions.ConnectionRefusedError(error.code) from None
     join_room(actor.session_id.hex)
 
 
 def create_live_app(settings: Settings) -> Flask:
     app = create_base_app(settings)
     app.register_blueprint(health.blueprint)
-    socket_server = SocketIO(
+    socket_server = SocketIO(  # type: ignore[call-arg]  # The stubs lack `transports`.
         app,
         async_mode="gevent",
         message_queue=settings.redis_url,
