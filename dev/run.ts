@@ -9,6 +9,7 @@ import {
   defineLiveServer,
   defineMailSink,
   defineReloadingApi,
+  defineScheduler,
   defineWorker,
 } from './backend/processDefinitions';
 import { ProcessGroup, type ProcessDefinition } from './backend/ProcessGroup';
@@ -105,6 +106,7 @@ async function startDevelopment(): Promise<void> {
     processes.start(defineReloadingApi(environment, BACKEND_PORTS.api, ALL_INTERFACES_HOST)),
     processes.start(defineLiveServer(environment, BACKEND_PORTS.live, ALL_INTERFACES_HOST)),
     processes.start(defineWorker(environment)),
+    processes.start(defineScheduler(environment)),
     processes.start(defineMailSink(BACKEND_PORTS)),
   ]);
   if (flags['backend-only']) return printSummary();

@@ -31,6 +31,8 @@ export function createBackendEnvironment(name: string, ports: BackendPorts): Bac
     REDIS_URL: process.env.REDIS_URL ?? DEFAULT_REDIS_URL,
     REDIS_KEY_PREFIX: `${name}:`,
     SECRET_KEY: 'development-only-secret-key-not-for-production',
+    // A line for each request would scroll Metro's QR code out of view.
+    LOG_LEVEL: process.env.LOG_LEVEL ?? 'WARNING',
     SMTP_HOST: LOOPBACK_HOST,
     SMTP_PORT: String(ports.smtp),
     SMTP_SECURITY: 'none',

@@ -31,8 +31,14 @@ export function defineReplayApi(environment: Environment, port: number): Process
 }
 
 export function defineWorker(environment: Environment): ProcessDefinition {
-  const command = 'celery --app hodi.jobs.worker worker --pool threads --concurrency 2 --loglevel WARNING';
+  const command =
+    'celery --quiet --app hodi.jobs.worker worker --pool threads --concurrency 2 --loglevel WARNING';
   return definePythonProcess('worker', command, environment);
+}
+
+/** Queues the periodic jobs. It keeps its state in a file in the server directory, so run only one. */
+export function defineScheduler(environment: Environment): ProcessDefinition {
+  return definePythonProcess('scheduler', 'celery --quiet --app hodi.jobs.worker beat', environment);
 }
 
 export function defineLiveServer(environment: Environment, port: number, host: string): ProcessDefinition {

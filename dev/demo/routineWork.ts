@@ -25,7 +25,7 @@ const FAMILY_NAMES =
   'Abuto Adero Agutu Barasa Cheruiyot Gitau Kiptoo Langat Maina Mwangi Nyambura Obiero Odera Odongo Ogada ' +
   'Ogutu Okello Okumu Oloo Omondi Ondiek Opiyo Orwa Osano Owino Oyugi Simiyu Wafula Wambua Were';
 
-const ILLNESSES = {
+const ILLNESSES: Record<'adult' | 'child', { values: ScreeningValues; reason: string }[]> = {
   adult: [
     { values: { systolicBp: 168, diastolicBp: 102 }, reason: 'High blood pressure on two readings.' },
     { values: { temperatureC: 38.7, malariaRdt: 'positive' }, reason: 'Fever and a positive malaria test.' },
@@ -39,7 +39,7 @@ const ILLNESSES = {
     { values: { cough: true, coughDays: 4, respiratoryRate: 56 }, reason: 'Cough with fast breathing.' },
     { values: { diarrhoea: 'withDehydration' }, reason: 'Diarrhoea with sunken eyes.' },
   ],
-} satisfies Record<string, { values: ScreeningValues; reason: string }[]>;
+};
 
 interface Member {
   patient: Patient;
@@ -120,10 +120,7 @@ function addHousehold(history: DemoHistory, chw: DemoChw, familyName: string, fi
 
 function screenMember(history: DemoHistory, { patient, baseline }: Member, time: Date): void {
   const illness = faker.helpers.maybe(
-    () =>
-      faker.helpers.arrayElement<{ values: ScreeningValues; reason: string }>(
-        ILLNESSES[baseline ? 'adult' : 'child'],
-      ),
+    () => faker.helpers.arrayElement(ILLNESSES[baseline ? 'adult' : 'child']),
     { probability: ILLNESS_PROBABILITY },
   );
   const healthyValues = baseline

@@ -17,6 +17,7 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
   admin: async ({}, provide) => provide(await createOrganization(API_URL)),
 
   chw: async ({ admin }, provide) => provide(await createChw(admin)),
