@@ -1,3 +1,5 @@
+import type { Screening } from '@/lib/records';
+
 import { matchesCondition, type Facts } from './conditions';
 import type { Finding, FindingLevel, TemplateRule, Urgency } from './types';
 
@@ -25,4 +27,19 @@ export function evaluateRules(rules: TemplateRule[], initialFacts: Facts): Findi
     facts[`finding.${finding.id}`] = true;
   }
   return [...findings.values()].sort((first, second) => LEVEL_RANKS[second.level] - LEVEL_RANKS[first.level]);
+}
+
+export function isAtLeastAsUrgent(level: FindingLevel, other: FindingLevel): boolean {
+  return LEVEL_RANKS[level] >= LEVEL_RANKS[other];
+}
+
+/** Adds the stored red flags that `findings` lacks, as after a correction of the patient's age. */
+export function addRecordedFlags(
+  findings: Finding[],
+  screening: Pick<Screening, 'redFlags' | 'urgency'>,
+): Finding[] {
+  const recordedOnly = screening.redFlags
+    .filter((id) => !findings.some((finding) => finding.id === id))
+    .map((id): Finding => ({ id, level: screening.urgency ?? 'urgent', fieldKeys: [] }));
+  return [...recordedOnly, ...findings];
 }

@@ -1,6 +1,10 @@
 /** Edits that the form makes to several inputs at once. */
 import type { Evaluation } from './evaluate';
-import type { ScreeningInputs, ScreeningTemplate, TemplateField, TemplateId } from './types';
+import type { InputValue, ScreeningInputs, ScreeningTemplate, TemplateField, TemplateId } from './types';
+
+function isFilled(input: InputValue | undefined): boolean {
+  return input !== undefined && input !== '';
+}
 
 /** Answers "no" to the unanswered danger signs. A "yes" is never overwritten. */
 export function denyDangerSigns(visibleFields: TemplateField[], inputs: ScreeningInputs): ScreeningInputs {
@@ -19,9 +23,7 @@ export function findContinuation({ visibleFields, values }: Evaluation): Templat
 
 /** Keeps every filled input that `target` has a field for. */
 export function carryInputsOver(target: ScreeningTemplate, inputs: ScreeningInputs): ScreeningInputs {
-  const keys = target.fields
-    .map((field) => field.key)
-    .filter((key) => inputs[key] !== undefined && inputs[key] !== '');
+  const keys = target.fields.map((field) => field.key).filter((key) => isFilled(inputs[key]));
   return Object.fromEntries(keys.map((key) => [key, inputs[key]]));
 }
 
@@ -34,4 +36,8 @@ export function groupFieldsIntoRows(fields: TemplateField[]): TemplateField[][] 
     else rows.push([field]);
   }
   return rows;
+}
+
+export function hasInputs(inputs: ScreeningInputs): boolean {
+  return Object.values(inputs).some(isFilled);
 }

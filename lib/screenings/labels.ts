@@ -1,6 +1,7 @@
 /** Text for templates and screenings. Keys come from the server, so an unknown one displays as itself. */
 import type { TFunction } from 'i18next';
 
+import { joinDetails } from '@/lib/i18n/format';
 import type { Screening } from '@/lib/records';
 
 import { convertToInputUnit, getInputUnit } from './fieldInput';
@@ -8,8 +9,7 @@ import { getNumberValue } from './indicators';
 import type { FieldError, Finding, ScreeningTemplate, ScreeningValues, TemplateField } from './types';
 
 const MAX_REASON_LENGTH = 500;
-const SEPARATOR = ' · ';
-const BLOOD_PRESSURE_KEYS = ['systolicBp', 'diastolicBp'];
+export const BLOOD_PRESSURE_KEYS = ['systolicBp', 'diastolicBp'];
 
 export interface Localizer {
   t: TFunction;
@@ -112,16 +112,14 @@ export function summarizeScreening(
   };
   const bloodPressure = formatBloodPressure(localizer, values);
   const muac = formatMeasurement('muacCm', 'cm');
-  return [
+  const measurements = [
     bloodPressure && `${bloodPressure} mmHg`,
     bmi !== null && `${t('screenings.indicators.bmi')} ${formatNumber(bmi, 1)}`,
     muac && `${t('screenings.indicators.muacClass')} ${muac}`,
     bmi === null && formatMeasurement('weightKg', 'kg'),
     formatMeasurement('temperatureC', 'celsius'),
-  ]
-    .filter(Boolean)
-    .slice(0, 2)
-    .join(SEPARATOR);
+  ];
+  return joinDetails(...measurements.filter(Boolean).slice(0, 2));
 }
 
 /** The red flags, most urgent first, then the headline measurements; within a reason's length limit. */
