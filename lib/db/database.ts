@@ -18,6 +18,11 @@ export interface Database extends Reader {
   close(): Promise<void>;
 }
 
+function createQueryBuilder(execute: RemoteCallback): SqliteRemoteDatabase {
+  // The proxy driver reads `casing` only from its third argument.
+  return drizzle(execute, undefined, { casing: 'snake_case' });
+}
+
 function createDatabase(connection: SqlConnection): Database {
   const mutex = new Mutex();
   const execute: RemoteCallback = async (sql, params, method) => {
@@ -25,8 +30,8 @@ function createDatabase(connection: SqlConnection): Database {
     // For `get`, Drizzle expects the first row itself, or undefined.
     return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
   };
-  const transaction = drizzle(execute, { casing: 'snake_case' });
-  const reader = drizzle((...query) => mutex.runExclusive(() => execute(...query)), { casing: 'snake_case' });
+  const transaction = createQueryBuilder(execute);
+  const reader = createQueryBuilder((...query) => mutex.runExclusive(() => execute(...query)));
 
   return Object.assign(reader, {
     runTransaction: <Result>(work: (transaction: Transaction) => Promise<Result>) =>

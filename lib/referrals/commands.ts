@@ -60,7 +60,8 @@ export function changeReferralStatus(
   return runEdit(workspace, async (editor) => {
     const referral = await editor.requireRecord('referral', referralId);
     if (referral.status === status) return referral;
-    if (!getAllowedStatuses(referral).includes(status)) {
+    const hasPatientRecord = (await readRecord(editor.transaction, 'patient', referral.patientId)) !== null;
+    if (!getAllowedStatuses(referral, { hasPatientRecord }).includes(status)) {
       throw new RuleViolationError(
         'invalid_transition',
         `status cannot change from ${referral.status} to ${status}.`,

@@ -15,10 +15,14 @@ export function getFollowUpDueDate(urgency: Urgency, referralDate: CalendarDate)
   return addCalendarDays(referralDate, FOLLOW_UP_DAYS[urgency]);
 }
 
-/** Returns the statuses that the holder of this copy may set. A receiver's copy cannot be cancelled. */
-export function getAllowedStatuses(referral: Pick<Referral, 'status' | 'incoming'>): ReferralStatus[] {
+/** A user who is only the facility's receiver has no patient record, and cannot cancel. */
+export function getAllowedStatuses(
+  referral: Pick<Referral, 'status' | 'incoming'>,
+  { hasPatientRecord }: { hasPatientRecord: boolean },
+): ReferralStatus[] {
   const statuses = NEXT_STATUSES[referral.status] ?? [];
-  return referral.incoming === null ? statuses : statuses.filter((status) => status !== 'cancelled');
+  const isReceiverOnly = referral.incoming !== null && !hasPatientRecord;
+  return isReceiverOnly ? statuses.filter((status) => status !== 'cancelled') : statuses;
 }
 
 export function isNoteRequired(status: ReferralStatus): boolean {

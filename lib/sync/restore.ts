@@ -5,7 +5,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { isInList } from '@/lib/db/bulk';
 import type { Reader, Transaction } from '@/lib/db/database';
 import { readRecords, RECORD_TABLES, writeRecords } from '@/lib/db/recordStore';
-import { deferredChanges, outbox, unconfirmedRecords } from '@/lib/db/schema';
+import { deferredChanges, outbox, patients, unconfirmedRecords } from '@/lib/db/schema';
 import { ENTITY_TYPES, type EntityType, type SyncedRecord } from '@/lib/records';
 import type { Workspace } from '@/lib/workspace';
 
@@ -63,11 +63,17 @@ function hasLostChanges(syncedRecord: SyncedRecord, serverCopy: SyncedRecord): b
   return syncedRecord.updatedAt > serverCopy.updatedAt;
 }
 
-/** A CHW cannot create a facility, and a receiver holds only a summary of a referral. */
-function canRecreate(user: Workspace['user'], entityType: EntityType, record: SyncedRecord): boolean {
-  if (entityType === 'facility') return user.role === 'admin';
-  if ('incoming' in record && record.incoming) return record.history.some((entry) => entry.by === user.id);
-  return true;
+/** The records that a CHW may not create come back from the phones of those who may. */
+function canRecreate(
+  user: Workspace['user'],
+  entityType: EntityType,
+  record: SyncedRecord,
+  patientIds: Set<string>,
+): boolean {
+  if (user.role === 'admin') return true;
+  if ('assigneeId' in record) return record.assigneeId === user.id;
+  if ('incoming' in record) return patientIds.has(record.patientId);
+  return entityType !== 'facility';
 }
 
 async function resendRecord(
@@ -128,10 +134,12 @@ export async function reconcileRestoredPage(
 
 /** Queues the records that the complete pull did not deliver. */
 export async function finishRestore(transaction: Transaction, workspace: Workspace): Promise<void> {
+  const patientRows = await transaction.select({ id: patients.id }).from(patients);
+  const patientIds = new Set(patientRows.map((row) => row.id));
   for (const entityType of ENTITY_TYPES) {
     const missingIds = await readUnconfirmedIds(transaction, entityType);
     for (const { record, syncedRecord } of await readLocalCopies(transaction, entityType, missingIds)) {
-      if (syncedRecord && canRecreate(workspace.user, entityType, record)) {
+      if (syncedRecord && canRecreate(workspace.user, entityType, record, patientIds)) {
         await resendRecord(transaction, workspace.createId(), entityType, record, null);
       }
     }

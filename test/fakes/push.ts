@@ -70,7 +70,7 @@ function writeReferral(organization: FakeOrganization, user: User, payload: Refe
     updatedAt: payload.updatedAt,
   };
   for (const entry of payload.history) {
-    if (!getAllowedStatuses(referral).includes(entry.status) || !stored) continue;
+    if (!getAllowedStatuses(referral, { hasPatientRecord: true }).includes(entry.status) || !stored) continue;
     referral.status = entry.status;
     referral.history = [...referral.history, entry];
   }
