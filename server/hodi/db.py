@@ -45,9 +45,16 @@ db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": Fal
 def create_tenant_foreign_key(
     column_name: str, table_name: str, ondelete: str | None = None
 ) -> ForeignKeyConstraint:
-    """Reference a row of `table_name` that has the same org_id as the referencing row."""
+    """Reference a row of `table_name` that has the same org_id as the referencing row.
+
+    The check runs at commit, so a transaction may write related rows in any order.
+    """
     return ForeignKeyConstraint(
-        ["org_id", column_name], [f"{table_name}.org_id", f"{table_name}.id"], ondelete=ondelete
+        ["org_id", column_name],
+        [f"{table_name}.org_id", f"{table_name}.id"],
+        ondelete=ondelete,
+        deferrable=True,
+        initially="DEFERRED",
     )
 
 

@@ -72,13 +72,12 @@ def describe_operation(
         parameters.append({"name": "id", "in": "path", "required": True, "schema": id_schema})
     if operation.query_schema:
         parameters += describe_query(schemas[operation.query_schema.__name__])
-    responses = {**operation.responses, "default": ErrorResponse}
+    responses = [*operation.responses.items(), ("default", ErrorResponse)]
     description: JsonObject = {
         "security": [] if operation.is_public else [{"accessToken": []}],
         "parameters": parameters,
         "responses": {
-            str(status): describe_response(content, references)
-            for status, content in responses.items()
+            str(status): describe_response(content, references) for status, content in responses
         },
     }
     if operation.body_schema:

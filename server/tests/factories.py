@@ -2,7 +2,7 @@
 
 from uuid import uuid4
 
-from sqlalchemy import update
+from sqlalchemy import func, insert, select, true, update
 
 from hodi.auth.models import AuthSession
 from hodi.auth.tokens import issue_access_token
@@ -32,6 +32,17 @@ class Factory:
         self.session.commit()
         self.session.expunge(row)
         return row
+
+    def copy_row(self, row, count):
+        """Insert `count` copies of `row`, each with a new id, in one statement."""
+        table = row.__table__
+        columns = {**table.columns, "id": func.gen_random_uuid()}
+        copies = select(*columns.values()).join_from(
+            table, func.generate_series(1, count).table_valued("index"), true()
+        )
+        self.session.execute(
+            insert(table).from_select(list(columns), copies.where(table.c.id == row.id))
+        )
 
     def increment_counter(self, org_id, column):
         statement = update(Organization).where(Organization.id == org_id)

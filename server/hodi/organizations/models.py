@@ -23,6 +23,7 @@ class Organization(Base):
     time_zone: Mapped[str]
     created_at: Mapped[datetime] = mapped_column(default=get_now)
     epoch: Mapped[str] = mapped_column(default=generate_epoch)
+    restored_at: Mapped[datetime | None]
     # These counters change only under this row's lock.
     last_change_number: Mapped[int] = mapped_column(BigInteger, default=0)
     last_patient_number: Mapped[int] = mapped_column(default=0)

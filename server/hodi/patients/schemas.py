@@ -60,6 +60,7 @@ class PatientPayload(Schema):
     consent: bool
     active: bool = True
     assigned_chw_id: UUID | None = None
+    created_by: UUID | None = None
     created_at: Instant | None = None
     version: int = 0
 

@@ -36,4 +36,5 @@ class ScreeningPayload(Schema):
     red_flags: Annotated[list[Text60], Field(max_length=100)] = []
     urgency: Urgency | None = None
     entered_in_error: bool = False
+    performed_by: UUID | None = None
     performed_at: Instant

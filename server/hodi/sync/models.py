@@ -43,7 +43,7 @@ class Tombstone(TenantModel):
     __tablename__ = "tombstones"
     __table_args__ = (create_tenant_foreign_key("owner_id", "users"),)
 
-    entity_type: Mapped[EntityType]
+    entity_type: Mapped[EntityType] = mapped_column(primary_key=True)
     # The patient's CHW or the task's assignee, and their predecessors.
     owner_id: Mapped[UUID]
     former_owner_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
@@ -53,3 +53,6 @@ class Tombstone(TenantModel):
     short_code: Mapped[str | None]
     version: Mapped[int | None]
     created_by: Mapped[UUID | None]
+
+    def list_owner_ids(self) -> list[UUID]:
+        return [self.owner_id, *self.former_owner_ids]

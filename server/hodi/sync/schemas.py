@@ -18,12 +18,13 @@ MAX_PUSH_ITEM_COUNT = 500
 
 CursorText = Annotated[str, StringConstraints(max_length=200)]
 Scope = Literal["full", "own"]
+PushOperation = Literal["upsert", "delete"]
 
 
 class PushItem(Schema):
     id: UUID
     entity_type: EntityType
-    op: Literal["upsert", "delete"]
+    op: PushOperation
     payload: Any = Field(description="The record, or {id} for a delete. Validated per item.")
     updated_at: Instant
 

@@ -18,6 +18,7 @@ def upgrade() -> None:
         sa.Column("time_zone", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("epoch", sa.Text(), nullable=False),
+        sa.Column("restored_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("last_change_number", sa.BigInteger(), nullable=False),
         sa.Column("last_patient_number", sa.Integer(), nullable=False),
         sa.Column("patient_count", sa.Integer(), nullable=False),
@@ -104,6 +105,8 @@ def upgrade() -> None:
             ["org_id", "user_id"],
             ["users.org_id", "users.id"],
             name=op.f("fk_activity_entries_org_id_user_id"),
+            initially="DEFERRED",
+            deferrable=True,
         ),
         sa.ForeignKeyConstraint(
             ["org_id"], ["organizations.id"], name=op.f("fk_activity_entries_org_id")
@@ -139,6 +142,8 @@ def upgrade() -> None:
             ["org_id", "user_id"],
             ["users.org_id", "users.id"],
             name=op.f("fk_auth_sessions_org_id_user_id"),
+            initially="DEFERRED",
+            deferrable=True,
         ),
         sa.ForeignKeyConstraint(
             ["org_id"], ["organizations.id"], name=op.f("fk_auth_sessions_org_id")
@@ -167,6 +172,8 @@ def upgrade() -> None:
             ["org_id", "requested_by"],
             ["users.org_id", "users.id"],
             name=op.f("fk_exports_org_id_requested_by"),
+            initially="DEFERRED",
+            deferrable=True,
         ),
         sa.ForeignKeyConstraint(["org_id"], ["organizations.id"], name=op.f("fk_exports_org_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_exports")),
@@ -182,11 +189,15 @@ def upgrade() -> None:
             ["org_id", "facility_id"],
             ["facilities.org_id", "facilities.id"],
             name=op.f("fk_facility_receivers_org_id_facility_id"),
+            initially="DEFERRED",
+            deferrable=True,
         ),
         sa.ForeignKeyConstraint(
             ["org_id", "user_id"],
             ["users.org_id", "users.id"],
             name=op.f("fk_facility_receivers_org_id_user_id"),
+            initially="DEFERRED",
+            deferrable=True,
         ),
         sa.ForeignKeyConstraint(
             ["org_id"], ["organizations.id"], name=op.f("fk_facility_receivers_org_id")
@@ -210,6 +221,8 @@ def upgrade() -> None:
             ["org_id", "user_id"],
             ["users.org_id", "users.id"],
             name=op.f("fk_password_reset_codes_org_id_user_id"),
+            initially="DEFERRED",
+            deferrable=True,
         ),
         sa.ForeignKeyConstraint(
             ["org_id"], ["organizations.id"], name=op.f("fk_password_reset_codes_org_id")
@@ -248,11 +261,15 @@ def upgrade() -> None:
             ["org_id", "assigned_chw_id"],
             ["users.org_id", "users.id"],
             name=op.f("fk_patients_org_id_assigned_chw_id"),
+            initially="DEFERRED",
+            deferrable=True,
         ),
         sa.ForeignKeyConstraint(
             ["org_id", "created_by"],
             ["users.org_id", "users.id"],
             name=op.f("fk_patients_org_id_created_by"),
+            initially="DEFERRED",
+            deferrable=True,
         ),
         sa.ForeignKeyConstraint(["org_id"], ["organizations.id"], name=op.f("fk_patients_org_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_patients")),
@@ -303,6 +320,8 @@ def upgrade() -> None:
             ["org_id", "user_id"],
             ["users.org_id", "users.id"],
             name=op.f("fk_push_receipts_org_id_user_id"),
+            initially="DEFERRED",
+            deferrable=True,
         ),
         sa.ForeignKeyConstraint(
             ["org_id"], ["organizations.id"], name=op.f("fk_push_receipts_org_id")
@@ -321,6 +340,8 @@ def upgrade() -> None:
             ["org_id", "user_id"],
             ["users.org_id", "users.id"],
             name=op.f("fk_removals_org_id_user_id"),
+            initially="DEFERRED",
+            deferrable=True,
         ),
         sa.ForeignKeyConstraint(["org_id"], ["organizations.id"], name=op.f("fk_removals_org_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_removals")),
@@ -347,11 +368,13 @@ def upgrade() -> None:
             ["org_id", "owner_id"],
             ["users.org_id", "users.id"],
             name=op.f("fk_tombstones_org_id_owner_id"),
+            initially="DEFERRED",
+            deferrable=True,
         ),
         sa.ForeignKeyConstraint(
             ["org_id"], ["organizations.id"], name=op.f("fk_tombstones_org_id")
         ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_tombstones")),
+        sa.PrimaryKeyConstraint("id", "entity_type", name=op.f("pk_tombstones")),
     )
     op.create_table(
         "export_chunks",
@@ -365,6 +388,8 @@ def upgrade() -> None:
             ["exports.org_id", "exports.id"],
             name=op.f("fk_export_chunks_org_id_export_id"),
             ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
         ),
         sa.ForeignKeyConstraint(
             ["org_id"], ["organizations.id"], name=op.f("fk_export_chunks_org_id")
@@ -396,16 +421,22 @@ def upgrade() -> None:
             ["org_id", "assigned_chw_id"],
             ["users.org_id", "users.id"],
             name=op.f("fk_screenings_org_id_assigned_chw_id"),
+            initially="DEFERRED",
+            deferrable=True,
         ),
         sa.ForeignKeyConstraint(
             ["org_id", "patient_id"],
             ["patients.org_id", "patients.id"],
             name=op.f("fk_screenings_org_id_patient_id"),
+            initially="DEFERRED",
+            deferrable=True,
         ),
         sa.ForeignKeyConstraint(
             ["org_id", "performed_by"],
             ["users.org_id", "users.id"],
             name=op.f("fk_screenings_org_id_performed_by"),
+            initially="DEFERRED",
+            deferrable=True,
         ),
         sa.ForeignKeyConstraint(
             ["org_id"], ["organizations.id"], name=op.f("fk_screenings_org_id")
@@ -460,26 +491,36 @@ def upgrade() -> None:
             ["org_id", "assigned_chw_id"],
             ["users.org_id", "users.id"],
             name=op.f("fk_referrals_org_id_assigned_chw_id"),
+            initially="DEFERRED",
+            deferrable=True,
         ),
         sa.ForeignKeyConstraint(
             ["org_id", "created_by"],
             ["users.org_id", "users.id"],
             name=op.f("fk_referrals_org_id_created_by"),
+            initially="DEFERRED",
+            deferrable=True,
         ),
         sa.ForeignKeyConstraint(
             ["org_id", "facility_id"],
             ["facilities.org_id", "facilities.id"],
             name=op.f("fk_referrals_org_id_facility_id"),
+            initially="DEFERRED",
+            deferrable=True,
         ),
         sa.ForeignKeyConstraint(
             ["org_id", "patient_id"],
             ["patients.org_id", "patients.id"],
             name=op.f("fk_referrals_org_id_patient_id"),
+            initially="DEFERRED",
+            deferrable=True,
         ),
         sa.ForeignKeyConstraint(
             ["org_id", "screening_id"],
             ["screenings.org_id", "screenings.id"],
             name=op.f("fk_referrals_org_id_screening_id"),
+            initially="DEFERRED",
+            deferrable=True,
         ),
         sa.ForeignKeyConstraint(["org_id"], ["organizations.id"], name=op.f("fk_referrals_org_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_referrals")),
@@ -535,21 +576,29 @@ def upgrade() -> None:
             ["org_id", "assigned_chw_id"],
             ["users.org_id", "users.id"],
             name=op.f("fk_tasks_org_id_assigned_chw_id"),
+            initially="DEFERRED",
+            deferrable=True,
         ),
         sa.ForeignKeyConstraint(
             ["org_id", "assignee_id"],
             ["users.org_id", "users.id"],
             name=op.f("fk_tasks_org_id_assignee_id"),
+            initially="DEFERRED",
+            deferrable=True,
         ),
         sa.ForeignKeyConstraint(
             ["org_id", "patient_id"],
             ["patients.org_id", "patients.id"],
             name=op.f("fk_tasks_org_id_patient_id"),
+            initially="DEFERRED",
+            deferrable=True,
         ),
         sa.ForeignKeyConstraint(
             ["org_id", "referral_id"],
             ["referrals.org_id", "referrals.id"],
             name=op.f("fk_tasks_org_id_referral_id"),
+            initially="DEFERRED",
+            deferrable=True,
         ),
         sa.ForeignKeyConstraint(["org_id"], ["organizations.id"], name=op.f("fk_tasks_org_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_tasks")),
