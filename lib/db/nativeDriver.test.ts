@@ -1,0 +1,58 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import { createMemoryStorage } from '@/test/memoryStorage';
+
+import { createNativeSqlDriver } from './nativeDriver';
+
+jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn(), deleteDatabaseAsync: jest.fn() }));
+jest.mock('expo-crypto', () => ({ getRandomBytes: jest.requireActual('node:crypto').randomBytes }));
+
+function setUp({ hasSqlCipher = true } = {}) {
+  const statements: string[] = [];
+  const prepareAsync = async (sql: string) => {
+    statements.push(sql);
+    const rows = hasSqlCipher && sql === 'PRAGMA cipher_version' ? [['4.7.0']] : [];
+    return {
+      executeForRawResultAsync: async () => ({ getAllAsync: async () => rows }),
+      finalizeAsync: jest.fn(),
+    };
+  };
+  jest.mocked(openDatabaseAsync).mockResolvedValue({ prepareAsync, closeAsync: jest.fn() } as never);
+  const driver = createNativeSqlDriver({ secureStorage: createMemoryStorage(), requireEncryption: true });
+
+  async function readFirstStatement(name: string) {
+    statements.length = 0;
+    await driver.openDatabase(name);
+    return statements[0];
+  }
+  return { driver, readFirstStatement };
+}
+
+describe('createNativeSqlDriver', () => {
+  it('sets a 256-bit key before any other statement', async () => {
+    expect(await setUp().readFirstStatement('a.db')).toMatch(/^PRAGMA key = "x'[0-9a-f]{64}'"$/);
+  });
+
+  it('opens a database again with the same key', async () => {
+    const { readFirstStatement } = setUp();
+    expect(await readFirstStatement('a.db')).toBe(await readFirstStatement('a.db'));
+  });
+
+  it('gives each database its own key', async () => {
+    const { readFirstStatement } = setUp();
+    expect(await readFirstStatement('a.db')).not.toBe(await readFirstStatement('b.db'));
+  });
+
+  it('erases the key with the database', async () => {
+    const { driver, readFirstStatement } = setUp();
+    const firstStatement = await readFirstStatement('a.db');
+    await driver.deleteDatabase('a.db');
+    expect(await readFirstStatement('a.db')).not.toBe(firstStatement);
+  });
+
+  it('refuses a build without SQLCipher when encryption is required', async () => {
+    await expect(setUp({ hasSqlCipher: false }).driver.openDatabase('a.db')).rejects.toThrow(
+      'lacks SQLCipher',
+    );
+  });
+});
