@@ -1,6 +1,7 @@
 """The application factory."""
 
-from flask import Flask
+import orjson
+from flask import Flask, Response
 from flask_compress import Compress
 from werkzeug.middleware.proxy_fix import ProxyFix
 
@@ -41,6 +42,12 @@ def register_blueprints(app: Flask) -> None:
         app.register_blueprint(module.blueprint)
 
 
+def forbid_caching(response: Response) -> Response:
+    """Keep responses out of the phone's HTTP cache, which the app does not encrypt."""
+    response.cache_control.no_store = True
+    return response
+
+
 def create_base_app(settings: Settings) -> Flask:
     """Create what the API and the live-update server share: logging, PostgreSQL and Redis."""
     configure_logging(settings.log_level)
@@ -49,7 +56,11 @@ def create_base_app(settings: Settings) -> Flask:
     app.config.update(
         SQLALCHEMY_DATABASE_URI=build_engine_url(settings.database_url),
         # hide_parameters keeps patient data out of exception messages, and so out of the logs.
-        SQLALCHEMY_ENGINE_OPTIONS={"pool_pre_ping": True, "hide_parameters": True},
+        SQLALCHEMY_ENGINE_OPTIONS={
+            "pool_pre_ping": True,
+            "hide_parameters": True,
+            "json_deserializer": orjson.loads,
+        },
     )
     db.init_app(app)
     init_redis(app, settings.redis_url)
@@ -70,6 +81,7 @@ def create_app(settings: Settings | None = None) -> Flask:
         COMPRESS_MIMETYPES=["application/json"],
     )
     register_request_logging(app)
+    app.after_request(forbid_caching)
     Compress(app)
     init_rate_limits(app, settings)
     init_job_queue(app, settings)

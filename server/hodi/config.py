@@ -30,8 +30,6 @@ class Settings(DatabaseSettings):
     # How many proxies append to X-Forwarded-For. With 0 the header is ignored.
     trusted_proxy_count: int = Field(default=0, ge=0)
     rate_limit_multiplier: int = Field(default=1, ge=1)
-    # A job that is not acknowledged within this time goes to another worker.
-    job_redelivery_seconds: int = Field(default=300, ge=1)
 
     smtp_host: str = "localhost"
     smtp_port: int = 587

@@ -42,9 +42,18 @@ def sign_in(request: LoginRequest) -> Session:
     """An unknown email and a wrong password get the same error after the same work."""
     user = db.session.scalar(select(User).where(User.email == request.email))
     is_password_correct = verify_password(request.password, user.password_hash if user else None)
-    if user is None or not is_password_correct:
+    if user is None or not is_password_correct or not lock_password(user):
         raise ApiError(401, ErrorCode.INVALID_CREDENTIALS, "The email or password is incorrect.")
     ensure_active(user)
     session = start_session(user)
     db.session.commit()
     return session
+
+
+def lock_password(user: User) -> bool:
+    """Block password changes until commit. Return False if one happened since `user` was read.
+
+    Otherwise a sign-in that overlaps a reset would create a session that the reset missed.
+    """
+    query = select(User.id).where(User.id == user.id, User.password_hash == user.password_hash)
+    return db.session.scalar(query.with_for_update(read=True)) is not None

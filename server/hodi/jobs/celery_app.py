@@ -11,6 +11,8 @@ from hodi.config import Settings
 
 logger = logging.getLogger("hodi.jobs")
 
+# A job that is not acknowledged within this time goes to another worker.
+REDELIVERY_SECONDS = 300
 JOB_MODULES = ["hodi.auth.jobs", "hodi.exports.jobs", "hodi.invites.jobs"]
 BEAT_SCHEDULE = {
     "resume-exports": {"task": "exports.resume", "schedule": timedelta(minutes=1)},
@@ -46,7 +48,7 @@ def create_worker_app(flask_app: Flask) -> Celery:
     celery_app.conf.update(
         broker_transport_options={
             "global_keyprefix": settings.redis_key_prefix,
-            "visibility_timeout": settings.job_redelivery_seconds,
+            "visibility_timeout": REDELIVERY_SECONDS,
         },
         broker_connection_max_retries=None,
         # A job is acknowledged after it ends, so the job of a killed worker runs again.

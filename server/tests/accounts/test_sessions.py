@@ -59,6 +59,15 @@ def test_an_unknown_email_still_costs_a_hash_verification(client):
     dummy_verify.assert_called_once()
 
 
+def test_a_sign_in_fails_if_the_password_is_reset_during_verification(client, session, user):
+    def reset_during_verification(*_):
+        session.execute(update(User).values(password_hash="replaced"))
+        return True
+
+    with patch.object(PASSWORD_CONTEXT, "verify", reset_during_verification):
+        assert get_error(log_in(client)) == (401, "invalid_credentials")
+
+
 def test_a_deactivated_user_cannot_sign_in(client, session, user):
     session.execute(update(User).values(status="inactive"))
 
