@@ -26,6 +26,7 @@ class Patient(SyncedModel):
         Index(None, "assigned_chw_id", "change_number", "id"),
         Index(None, "org_id", "created_at", "id", postgresql_include=["created_by"]),
         Index(None, "org_id", "search_text", "id"),
+        Index("ix_patients_inactive", "org_id", "id", postgresql_where="NOT active"),
         Index(
             "ix_patients_search_text_trigrams",
             "search_text",

@@ -25,7 +25,21 @@ class Referral(SyncedModel):
         Index(None, "org_id", "change_number", "id"),
         Index(None, "assigned_chw_id", "change_number", "id"),
         Index(None, "facility_id", "change_number", "id"),
-        Index(None, "org_id", "created_at", "id", postgresql_include=["created_by", "status"]),
+        Index(
+            None,
+            "org_id",
+            "created_at",
+            "id",
+            postgresql_include=["created_by", "status", "patient_id"],
+        ),
+        Index(
+            "ix_referrals_open",
+            "org_id",
+            "created_at",
+            "id",
+            postgresql_include=["urgency"],
+            postgresql_where="status IN ('open', 'received')",
+        ),
     )
 
     patient_id: Mapped[UUID] = mapped_column(index=True)

@@ -283,6 +283,13 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        "ix_patients_inactive",
+        "patients",
+        ["org_id", "id"],
+        unique=False,
+        postgresql_where="NOT active",
+    )
+    op.create_index(
         op.f("ix_patients_org_id_change_number_id"),
         "patients",
         ["org_id", "change_number", "id"],
@@ -455,6 +462,7 @@ def upgrade() -> None:
         "screenings",
         ["org_id", "performed_at", "id"],
         unique=False,
+        postgresql_include=["patient_id"],
         postgresql_where="urgency IS NOT NULL AND NOT entered_in_error",
     )
     op.create_index(
@@ -539,6 +547,14 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        "ix_referrals_open",
+        "referrals",
+        ["org_id", "created_at", "id"],
+        unique=False,
+        postgresql_include=["urgency"],
+        postgresql_where="status IN ('open', 'received')",
+    )
+    op.create_index(
         op.f("ix_referrals_org_id_change_number_id"),
         "referrals",
         ["org_id", "change_number", "id"],
@@ -549,7 +565,7 @@ def upgrade() -> None:
         "referrals",
         ["org_id", "created_at", "id"],
         unique=False,
-        postgresql_include=["created_by", "status"],
+        postgresql_include=["created_by", "status", "patient_id"],
     )
     op.create_index(op.f("ix_referrals_patient_id"), "referrals", ["patient_id"], unique=False)
     op.create_index(op.f("ix_referrals_screening_id"), "referrals", ["screening_id"], unique=False)
@@ -649,9 +665,15 @@ def downgrade() -> None:
     op.drop_index(
         op.f("ix_referrals_org_id_created_at_id"),
         table_name="referrals",
-        postgresql_include=["created_by", "status"],
+        postgresql_include=["created_by", "status", "patient_id"],
     )
     op.drop_index(op.f("ix_referrals_org_id_change_number_id"), table_name="referrals")
+    op.drop_index(
+        "ix_referrals_open",
+        table_name="referrals",
+        postgresql_include=["urgency"],
+        postgresql_where="status IN ('open', 'received')",
+    )
     op.drop_index(op.f("ix_referrals_facility_id_change_number_id"), table_name="referrals")
     op.drop_index(op.f("ix_referrals_assigned_chw_id_change_number_id"), table_name="referrals")
     op.drop_table("referrals")
@@ -665,6 +687,7 @@ def downgrade() -> None:
     op.drop_index(
         "ix_screenings_flagged",
         table_name="screenings",
+        postgresql_include=["patient_id"],
         postgresql_where="urgency IS NOT NULL AND NOT entered_in_error",
     )
     op.drop_index(op.f("ix_screenings_assigned_chw_id_change_number_id"), table_name="screenings")
@@ -687,6 +710,7 @@ def downgrade() -> None:
         postgresql_include=["created_by"],
     )
     op.drop_index(op.f("ix_patients_org_id_change_number_id"), table_name="patients")
+    op.drop_index("ix_patients_inactive", table_name="patients", postgresql_where="NOT active")
     op.drop_index(op.f("ix_patients_assigned_chw_id_change_number_id"), table_name="patients")
     op.drop_table("patients")
     op.drop_index(op.f("ix_password_reset_codes_user_id"), table_name="password_reset_codes")
