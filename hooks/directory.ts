@@ -1,0 +1,45 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type QueryKey,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+
+import type { Database } from '@/lib/db/database';
+import type { UserSession } from '@/lib/session/userSession';
+
+import { useLocalList, type PageRequest } from './localData';
+import { useIsOnline } from './network';
+import { REMOTE_QUERY_KEY } from './remoteData';
+import { useUserSession } from './session';
+import { useSyncStatus } from './sync';
+
+/** True for an admin whose phone holds only their own work and the records that they have opened. */
+export function useIsLargeOrganization(): boolean {
+  return useSyncStatus().scope === 'own';
+}
+
+/** A paged list from SQLite or, in a large organization while online, from the server's directory. */
+export function useDirectoryList<Item>(
+  key: QueryKey,
+  readLocalPage: (database: Database, page: PageRequest<Item>) => Promise<Item[]>,
+  fetchPage: (
+    session: UserSession,
+    cursor: string | undefined,
+  ) => Promise<{ items: Item[]; nextCursor: string | null }>,
+): UseInfiniteQueryResult<Item[]> {
+  const session = useUserSession();
+  const isOnline = useIsOnline();
+  const isRemote = useIsLargeOrganization() && isOnline;
+  const localList = useLocalList(key, readLocalPage);
+  const remoteList = useInfiniteQuery({
+    enabled: isRemote,
+    queryKey: [...REMOTE_QUERY_KEY, ...key],
+    queryFn: ({ pageParam }) => fetchPage(session, pageParam),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    select: (data) => data.pages.flatMap((page) => page.items),
+    placeholderData: keepPreviousData,
+  });
+  return isRemote ? remoteList : localList;
+}
