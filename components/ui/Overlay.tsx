@@ -1,0 +1,27 @@
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { Modal } from 'react-native';
+
+/** True while the lock screen shows. A native modal would otherwise stay above it. */
+export const IsLockedContext = createContext(false);
+
+interface OverlayProps {
+  label: string;
+  onRequestClose: () => void;
+  children: ReactNode;
+}
+
+export function Overlay({ label, onRequestClose, children }: OverlayProps): ReactElement {
+  const isLocked = use(IsLockedContext);
+  return (
+    <Modal
+      visible={!isLocked}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onRequestClose}
+    >
+      {children}
+    </Modal>
+  );
+}

@@ -1,0 +1,40 @@
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type QueryKey,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import type { ApiClient } from '@/lib/api/client';
+
+import { useUserSession } from './session';
+
+/** The prefix of every query on the API. A live update, a sync or an API write invalidates them all. */
+export const REMOTE_QUERY_KEY = ['remote'];
+
+/** Pauses while offline; `QueryView` then shows "Needs connection". */
+export function useRemoteQuery<Data>(
+  key: QueryKey,
+  request: (api: ApiClient) => Promise<Data>,
+): UseQueryResult<Data> {
+  const { api } = useUserSession();
+  return useQuery({ queryKey: [...REMOTE_QUERY_KEY, ...key], queryFn: () => request(api) });
+}
+
+/** Fails at once while offline, so that nothing runs later without the user knowing. */
+export function useRemoteWrite<Input = void, Result = unknown>(
+  request: (api: ApiClient, input: Input) => Promise<Result>,
+): UseMutationResult<Result, Error, Input> {
+  const { api, syncEngine } = useUserSession();
+  const queryClient = useQueryClient();
+  return useMutation({
+    networkMode: 'always',
+    mutationFn: (input: Input) => request(api, input),
+    onSuccess() {
+      syncEngine.requestSync();
+      void queryClient.invalidateQueries({ queryKey: REMOTE_QUERY_KEY });
+    },
+  });
+}

@@ -1,0 +1,5 @@
+import colors from './colors.json';
+
+export const COLORS = colors;
+
+export type ColorName = keyof typeof colors;

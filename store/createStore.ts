@@ -1,0 +1,23 @@
+import { combineReducers, configureStore, type EnhancedStore } from '@reduxjs/toolkit';
+import { PERSIST, persistReducer, persistStore, REGISTER, REHYDRATE, type Persistor } from 'redux-persist';
+
+import type { SecureStorage } from '@/lib/services/secureStorage';
+
+import { languageSlice } from './languageSlice';
+import { sessionSlice } from './sessionSlice';
+
+const rootReducer = combineReducers({ language: languageSlice.reducer, session: sessionSlice.reducer });
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppStore = EnhancedStore<RootState>;
+
+export function createStore(storage: SecureStorage): { store: AppStore; persistor: Persistor } {
+  const store = configureStore({
+    // The default prefix holds ":", which the secure store refuses. The default timeout would
+    // start with an empty state on a slow phone, and then overwrite the stored one.
+    reducer: persistReducer({ key: 'state', keyPrefix: 'hodi.', storage, timeout: 0 }, rootReducer),
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({ serializableCheck: { ignoredActions: [PERSIST, REGISTER, REHYDRATE] } }),
+  });
+  return { store, persistor: persistStore(store) };
+}
