@@ -6,3 +6,7 @@ defineScene('first launch', null, async ({ phone, t, capture }) => {
   await expect(phone.getButton(t('common.continue'))).toBeVisible();
   await capture('welcome');
 });
+
+defineScene('CHW home', 'chw', ({ capture }) => capture('home-chw'));
+
+defineScene('admin home', 'admin', ({ capture }) => capture('home-admin'));
