@@ -1,6 +1,7 @@
 """Tests run through HTTP against real PostgreSQL, in a database that the migrations build."""
 
 import os
+from contextlib import contextmanager
 from pathlib import Path
 from uuid import uuid4
 
@@ -8,7 +9,7 @@ import pytest
 from alembic import command
 from alembic.config import Config
 from redis import Redis
-from sqlalchemy import NullPool, create_engine, text
+from sqlalchemy import NullPool, create_engine, event, text
 from sqlalchemy.orm import Session
 
 from hodi.app import create_app
@@ -138,3 +139,22 @@ def admin_client(factory, admin):
 @pytest.fixture
 def chw_client(factory, chw):
     return factory.create_client(chw)
+
+
+@pytest.fixture
+def capture_statements(app):
+    with app.app_context():
+        app_engine = db.engine
+
+    @contextmanager
+    def capture():
+        statements = []
+
+        def record_statement(connection, cursor, statement, parameters, context, executemany):
+            statements.append((statement, parameters))
+
+        event.listen(app_engine, "before_cursor_execute", record_statement)
+        yield statements
+        event.remove(app_engine, "before_cursor_execute", record_statement)
+
+    return capture

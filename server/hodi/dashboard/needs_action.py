@@ -58,21 +58,28 @@ def select_overdue_referrals(organization: Organization, chw_id: UUID | None) ->
 
 
 def select_unreferred_screenings(organization: Organization, chw_id: UUID | None) -> IdSelect:
-    has_referral = exists().where(
+    window_start = get_recent_period(organization, RED_FLAG_WINDOW_DAYS).starts_at
+    # The conditions on org_id and window_start are implied. They let each subquery read one index.
+    has_later_referral = exists().where(
         Referral.patient_id == Screening.patient_id,
-        (Referral.screening_id == Screening.id) | (Referral.created_at >= Screening.performed_at),
+        Referral.created_at >= Screening.performed_at,
+        Referral.org_id == organization.id,
+        Referral.created_at >= window_start,
     )
-    statement = (
-        select(Screening.id)
-        .join(Patient, Patient.id == Screening.patient_id)
+    has_inactive_patient = (
+        exists()
         .where(
-            Screening.urgency.is_not(None),
-            ~Screening.entered_in_error,
-            Screening.performed_at
-            >= get_recent_period(organization, RED_FLAG_WINDOW_DAYS).starts_at,
-            Patient.active,
-            ~has_referral,
+            Patient.id == Screening.patient_id, ~Patient.active, Patient.org_id == organization.id
         )
+        .correlate(Screening)
+    )
+    statement = select(Screening.id).where(
+        Screening.urgency.is_not(None),
+        ~Screening.entered_in_error,
+        Screening.performed_at >= window_start,
+        ~has_later_referral,
+        ~exists().where(Referral.screening_id == Screening.id),
+        ~has_inactive_patient,
     )
     if chw_id:
         statement = statement.where(Screening.assigned_chw_id == chw_id)
@@ -136,7 +143,9 @@ def fetch_overdue_referrals(
 def fetch_unreferred_screenings(
     organization: Organization, query: NeedsActionQuery
 ) -> UnreferredScreeningPage:
-    screenings = select_unreferred_screenings(organization, query.user_id)
+    screenings = select_unreferred_screenings(organization, query.user_id).join(
+        Patient, Patient.id == Screening.patient_id
+    )
     statement = add_patient_columns(screenings).add_columns(
         Screening.template_id, Screening.red_flags, Screening.urgency, Screening.performed_at
     )

@@ -26,16 +26,20 @@ from hodi.screenings.models import Screening
 from hodi.tasks.models import Task
 from hodi.tenancy import get_tenant_record, scope_to_tenant
 
-SHORT_CODE_PATTERN = re.compile(r"(?:pt[ -]*)?([0-9]+)")
+SHORT_CODE_PREFIX = re.compile(r"\bpt[ -]*(?=\d)")
 STATUSES_BY_STATE = {"open": ["open", "received"], "closed": ["completed", "cancelled"]}
 
 
+def match_word(word: str) -> ColumnElement[bool]:
+    if word.isdecimal():
+        return Patient.short_code == format_short_code(int(word))
+    return Patient.search_text.contains(word, autoescape=True)
+
+
 def match_search(search: str) -> ColumnElement[bool]:
-    folded_search = fold_text(search)
-    if short_code := SHORT_CODE_PATTERN.fullmatch(folded_search):
-        return Patient.short_code == format_short_code(int(short_code[1]))
-    words = folded_search.split()
-    return and_(true(), *(Patient.search_text.contains(word, autoescape=True) for word in words))
+    """Require each word of `search` to be a part of a name, or the number of the short code."""
+    words = SHORT_CODE_PREFIX.sub("", fold_text(search)).replace("-", " ").split()
+    return and_(true(), *map(match_word, words))
 
 
 def select_referrals(org_id: UUID) -> Select[*tuple[Any, ...]]:

@@ -2,14 +2,14 @@
 
 import csv
 from codecs import BOM_UTF8
-from collections.abc import Callable, Iterable, Iterator, Sequence
-from functools import partial
+from collections.abc import Iterable, Iterator, Sequence
 from io import StringIO
+from itertools import repeat
 from typing import Any, NamedTuple
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Boolean, DateTime, Label, String
+from sqlalchemy import Boolean, DateTime, Label, Text
 
 from hodi.dashboard.periods import Period
 from hodi.db import db
@@ -19,7 +19,7 @@ from hodi.exports.datasets import DATASETS
 from hodi.exports.models import DatasetName
 from hodi.screenings.models import Screening
 
-BATCH_ROW_COUNT = 5_000
+BATCH_ROW_COUNT = 2_000
 
 
 class FilePart(NamedTuple):
@@ -27,16 +27,28 @@ class FilePart(NamedTuple):
     row_count: int
 
 
-def choose_formatter(column: Label[Any], time_zone: ZoneInfo) -> Callable[[Any], object]:
+def format_column(column: Label[Any], values: Iterable[Any], time_zone: ZoneInfo) -> Iterable[Any]:
+    """Format one column of a batch. Numbers and dates need no call for each value."""
     if column.name == "phone":
-        return csv_cells.format_phone
-    if isinstance(column.type, String):
-        return csv_cells.escape_text
+        return map(csv_cells.format_phone, values)
+    if isinstance(column.type, Text):
+        return map(csv_cells.escape_text, values)
     if isinstance(column.type, Boolean):
-        return csv_cells.format_boolean
+        return map(csv_cells.format_boolean, values)
     if isinstance(column.type, DateTime):
-        return partial(csv_cells.format_local_time, time_zone=time_zone)
-    return lambda number_or_date: number_or_date
+        return map(csv_cells.format_local_time, values, repeat(time_zone))
+    return values
+
+
+def format_field_columns(
+    field_keys: Sequence[str], screenings: Sequence[dict[str, Any]]
+) -> Iterable[Iterable[Any]]:
+    """Spread the screenings' values over one column for each of `field_keys`."""
+    columns: dict[str, list[object]] = {key: [""] * len(screenings) for key in field_keys}
+    for row_index, values in enumerate(screenings):
+        for key, value in values.items():
+            columns[key][row_index] = csv_cells.format_screening_value(value)
+    return columns.values()
 
 
 def encode_rows(rows: Iterable[Iterable[object]]) -> bytes:
@@ -47,7 +59,6 @@ def encode_rows(rows: Iterable[Iterable[object]]) -> bytes:
 
 def generate_csv(org_id: UUID, dataset_name: DatasetName, period: Period) -> Iterator[FilePart]:
     dataset, columns = DATASETS[dataset_name], COLUMNS_BY_DATASET[dataset_name]
-    formatters = [choose_formatter(column, period.time_zone) for column in columns]
     statement = (
         dataset.select_records(org_id, period)
         .add_columns(*columns)
@@ -57,21 +68,14 @@ def generate_csv(org_id: UUID, dataset_name: DatasetName, period: Period) -> Ite
     if dataset_name == "screenings":
         field_keys = list_screening_field_keys()
         statement = statement.add_columns(Screening.values)
-    blank_fields: dict[str, object] = dict.fromkeys(field_keys, "")
-
-    def format_row(row: Sequence[Any]) -> list[object]:
-        cells = [format_cell(value) for format_cell, value in zip(formatters, row, strict=False)]
-        if field_keys:
-            fields = blank_fields.copy()
-            for key, value in row[-1].items():
-                if key in fields:
-                    fields[key] = csv_cells.format_screening_value(value)
-            cells += fields.values()
-        return cells
 
     headers = [column.name for column in columns] + field_keys
     yield FilePart(BOM_UTF8 + encode_rows([headers]), 0)
     # yield_per reads through a server-side cursor.
-    result = db.session.execute(statement, execution_options={"yield_per": BATCH_ROW_COUNT})
+    result = db.session.connection().execute(statement.execution_options(yield_per=BATCH_ROW_COUNT))
     for rows in result.partitions():
-        yield FilePart(encode_rows(map(format_row, rows)), len(rows))
+        value_columns = list(zip(*rows, strict=True))
+        cell_columns = list(map(format_column, columns, value_columns, repeat(period.time_zone)))
+        if field_keys:
+            cell_columns += format_field_columns(field_keys, value_columns[-1])
+        yield FilePart(encode_rows(zip(*cell_columns, strict=True)), len(rows))

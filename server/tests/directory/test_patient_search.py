@@ -45,7 +45,7 @@ def test_name_is_found_as_people_type_it(admin_client, search, given_name):
     assert [patient["givenName"] for patient in patients] == [given_name]
 
 
-@pytest.mark.parametrize("search", ["42", "pt-42", "PT-00042", "pt 42", "PT42"])
+@pytest.mark.parametrize("search", ["42", "pt-42", "PT-00042", "pt 42", "PT42", "neema 42"])
 def test_short_code_is_found_with_or_without_prefix_and_zeros(admin_client, factory, chw, search):
     factory.create_patient(chw, short_code="PT-00420")
     patient = factory.create_patient(chw, short_code="PT-00042")

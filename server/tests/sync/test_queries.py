@@ -1,11 +1,9 @@
 """Guards against a query per record, and against reading rows that the result does not need."""
 
-from contextlib import contextmanager
-
 import pytest
-from sqlalchemy import event, text
+from sqlalchemy import text
 
-from hodi.db import db
+from tests.query_plans import get_largest_scan
 from tests.sync.phone import (
     advance_referral,
     build_item,
@@ -16,25 +14,6 @@ from tests.sync.phone import (
 )
 
 COLLEAGUE_ROW_COUNT = 3_000
-
-
-@pytest.fixture
-def capture_statements(app):
-    with app.app_context():
-        app_engine = db.engine
-
-    @contextmanager
-    def capture():
-        statements = []
-
-        def record_statement(connection, cursor, statement, parameters, context, executemany):
-            statements.append((statement, parameters))
-
-        event.listen(app_engine, "before_cursor_execute", record_statement)
-        yield statements
-        event.remove(app_engine, "before_cursor_execute", record_statement)
-
-    return capture
 
 
 @pytest.fixture
@@ -69,21 +48,6 @@ def colleague_rows(factory, organization, other_chw, session):
     ):
         factory.copy_row(row, COLLEAGUE_ROW_COUNT)
     session.execute(text("ANALYZE"))
-
-
-def count_rows_read(plan):
-    own_count = (plan["Actual Rows"] + plan.get("Rows Removed by Filter", 0)) * plan["Actual Loops"]
-    return max([own_count, *map(count_rows_read, plan.get("Plans", []))])
-
-
-def get_largest_scan(session, statements):
-    """Run each SELECT again, and return the most rows that one plan node read."""
-    results = [
-        session.connection().exec_driver_sql(f"EXPLAIN (ANALYZE, FORMAT JSON) {sql}", parameters)
-        for sql, parameters in statements
-        if sql.startswith("SELECT")
-    ]
-    return max(count_rows_read(result.scalar()[0]["Plan"]) for result in results)
 
 
 def test_statement_count_of_new_records_is_constant(phone, build_visit_items, capture_statements):
