@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { useFormat } from '@/hooks/format';
+import type { Figures } from '@/lib/progress/figures';
+
+const NO_VALUE = '–';
+
+interface FigureTileProps {
+  label: string;
+  /** Null for a rate whose denominator is 0. */
+  value: number | null;
+  previousValue: number | null;
+  formatValue: (value: number) => string;
+  detail?: string | false;
+}
+
+function FigureTile({ label, value, previousValue, formatValue, detail }: FigureTileProps): ReactElement {
+  const { t } = useTranslation();
+  const change = value === null || previousValue === null ? 0 : value - previousValue;
+  return (
+    <Card accessible className="flex-1">
+      <Text variant="secondary">{label}</Text>
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <Text variant="title">{value === null ? NO_VALUE : formatValue(value)}</Text>
+        {change > 0 && <Icon name="trending-up" color="primary" />}
+        {change < 0 && <Icon name="trending-down" color="text-muted" />}
+      </View>
+      {detail ? (
+        <Text variant="chip" color="primary-text">
+          {detail}
+        </Text>
+      ) : null}
+      {previousValue !== null && (
+        <Text variant="caption" color="text-muted" className="mt-auto pt-1">
+          {t('progress.previousPeriod', { value: formatValue(previousValue) })}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+function getTaskRate({ tasksDone, tasksDue }: Figures): number | null {
+  return tasksDue > 0 ? tasksDone / tasksDue : null;
+}
+
+interface FigureTilesProps {
+  totals: Figures;
+  previousTotals: Figures;
+}
+
+export function FigureTiles({ totals, previousTotals }: FigureTilesProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatNumber, formatPercent } = useFormat();
+  const { referralsOpened, referralsCompleted, tasksDue, tasksDone } = totals;
+
+  const getCountProps = (name: 'patientsRegistered' | 'screeningsDone' | 'referralsOpened') => ({
+    label: t(`progress.${name}`),
+    value: totals[name],
+    previousValue: previousTotals[name],
+    formatValue: formatNumber,
+  });
+
+  return (
+    <View className="gap-2">
+      <View className="flex-row gap-2">
+        <FigureTile {...getCountProps('patientsRegistered')} />
+        <FigureTile {...getCountProps('screeningsDone')} />
+      </View>
+      <View className="flex-row gap-2">
+        <FigureTile
+          {...getCountProps('referralsOpened')}
+          detail={
+            referralsOpened > 0 &&
+            t('progress.referralCompletion', {
+              percent: formatPercent(referralsCompleted / referralsOpened),
+              part: formatNumber(referralsCompleted),
+              total: formatNumber(referralsOpened),
+            })
+          }
+        />
+        <FigureTile
+          label={t('progress.tasksDone')}
+          value={getTaskRate(totals)}
+          previousValue={getTaskRate(previousTotals)}
+          formatValue={formatPercent}
+          detail={
+            tasksDue > 0 &&
+            t('common.fraction', { part: formatNumber(tasksDone), total: formatNumber(tasksDue) })
+          }
+        />
+      </View>
+    </View>
+  );
+}

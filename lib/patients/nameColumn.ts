@@ -1,0 +1,6 @@
+import { sql } from 'drizzle-orm';
+
+import { patients } from '@/lib/db/schema';
+
+/** `getFullName` as a column. Null where a left join finds no patient. */
+export const patientNameColumn = sql<string | null>`${patients.givenName} || ' ' || ${patients.familyName}`;

@@ -1,0 +1,199 @@
+// The rules behind "Who to visit next". Each considers only the CHW's active patients, and ignores
+// screenings that were entered in error.
+import { and, desc, eq, exists, gt, gte, isNotNull, lt, lte, not, or, sql, type SQL } from 'drizzle-orm';
+
+import {
+  addCalendarDays,
+  addCalendarMonths,
+  parseCalendarDate,
+  type CalendarDate,
+  type Instant,
+} from '@/lib/dates';
+import type { Reader } from '@/lib/db/database';
+import { patients, referrals, screenings, tasks } from '@/lib/db/schema';
+import { getHouseholdKey } from '@/lib/patients/household';
+import { getFullName } from '@/lib/patients/labels';
+import { patientNameColumn } from '@/lib/patients/nameColumn';
+import { MODERATE_MUAC_CM } from '@/lib/screenings/indicators';
+
+import type { RuleContext, Suggestion, SuggestionReason, SuggestionRule } from './types';
+
+const RED_FLAG_WINDOW_DAYS = 90;
+const CHILD_RECHECK_DAYS = 14;
+const CHILD_AGE_LIMIT_MONTHS = 60;
+const PREGNANCY_RECHECK_DAYS = 30;
+const PREGNANCY_DURATION_DAYS = 280;
+const HOUSEHOLD_VISIT_DAYS = 90;
+
+const ONE = { one: sql`1` };
+const IS_PATIENT_SCREENING = and(eq(screenings.patientId, patients.id), eq(screenings.enteredInError, false));
+const PATIENT_FIELDS = {
+  patientId: patients.id,
+  patientName: patientNameColumn.mapWith(String),
+  area: patients.area,
+};
+/** `getAge(patient).birthDate` as a column. */
+const BIRTH_DATE = sql`coalesce(${patients.dob}, date(${patients.ageEstimatedOn}, -${patients.estimatedAgeYears} || ' years'))`;
+
+/** The start of the last `dayCount` days, today included. Anything earlier is at least `dayCount` days old. */
+function getWindowStart(today: CalendarDate, dayCount: number): Instant {
+  return parseCalendarDate(addCalendarDays(today, 1 - dayCount)).toISOString();
+}
+
+function matchCaseload(chwId: string): SQL | undefined {
+  return and(eq(patients.assignedChwId, chwId), eq(patients.active, true));
+}
+
+function matchPendingTask(reader: Reader, condition?: SQL): SQL {
+  const isPatientTask = and(eq(tasks.patientId, patients.id), eq(tasks.status, 'pending'));
+  return exists(reader.select(ONE).from(tasks).where(and(isPatientTask, condition)));
+}
+
+/** `column` of the patient's latest screening that holds `key`; with `offset` 1, of the one before it. */
+function selectLatest<Value>(reader: Reader, key: string, column: 'value' | 'time', offset = 0): SQL<Value> {
+  const value = sql`${screenings.values} ->> ${key}`;
+  const query = reader
+    .select({ result: column === 'value' ? value : screenings.performedAt })
+    .from(screenings)
+    .where(and(IS_PATIENT_SCREENING, isNotNull(value)))
+    .orderBy(desc(screenings.performedAt))
+    .limit(1)
+    .offset(offset);
+  return sql<Value>`${query}`;
+}
+
+/** Finds the patients who match `condition` and have no pending task, oldest `screenedAt` first. */
+async function findRechecks(
+  { reader, chwId }: RuleContext,
+  reason: SuggestionReason,
+  screenedAt: SQL<Instant>,
+  condition: SQL | undefined,
+): Promise<Suggestion[]> {
+  const rows = await reader
+    .select({ ...PATIENT_FIELDS, screenedAt })
+    .from(patients)
+    .where(and(matchCaseload(chwId), condition, not(matchPendingTask(reader))))
+    .orderBy(screenedAt);
+  return rows.map((row) => ({ ...row, reason }));
+}
+
+/** Finds the children under 5 who match `condition` and whose measurement `key` is due for a recheck. */
+function findChildRechecks(
+  context: RuleContext,
+  reason: SuggestionReason,
+  key: string,
+  condition: SQL,
+): Promise<Suggestion[]> {
+  const { reader, today } = context;
+  const measuredAt = selectLatest<Instant>(reader, key, 'time');
+  const isChild = gt(BIRTH_DATE, addCalendarMonths(today, -CHILD_AGE_LIMIT_MONTHS));
+  const isDue = lt(measuredAt, getWindowStart(today, CHILD_RECHECK_DAYS));
+  return findRechecks(context, reason, measuredAt, and(isChild, condition, isDue));
+}
+
+/** A recent red flag with no linked or later referral. Only a task that is already due hides it. */
+const findUnreferredRedFlags: SuggestionRule = async ({ reader, chwId, today }) => {
+  const isReferralOfScreening = and(
+    eq(referrals.patientId, screenings.patientId),
+    or(eq(referrals.screeningId, screenings.id), gte(referrals.createdAt, screenings.performedAt)),
+  );
+  const screenedAt = sql<Instant>`max(${screenings.performedAt})`;
+  const rows = await reader
+    .select({ ...PATIENT_FIELDS, screenedAt })
+    .from(patients)
+    .innerJoin(screenings, IS_PATIENT_SCREENING)
+    .where(
+      and(
+        matchCaseload(chwId),
+        isNotNull(screenings.urgency),
+        gte(screenings.performedAt, getWindowStart(today, RED_FLAG_WINDOW_DAYS)),
+        not(exists(reader.select(ONE).from(referrals).where(isReferralOfScreening))),
+        not(matchPendingTask(reader, lte(tasks.dueDate, today))),
+      ),
+    )
+    .groupBy(patients.id)
+    .orderBy(desc(sql`max(${screenings.urgency} = 'emergency')`), desc(screenedAt));
+  return rows.map((row) => ({ ...row, reason: 'unreferredRedFlag' }));
+};
+
+const findLowMuac: SuggestionRule = (context) => {
+  const muacCm = selectLatest(context.reader, 'muacCm', 'value');
+  return findChildRechecks(context, 'lowMuac', 'muacCm', lt(muacCm, MODERATE_MUAC_CM));
+};
+
+const findWeightLoss: SuggestionRule = (context) => {
+  const weightKg = selectLatest(context.reader, 'weightKg', 'value');
+  const previousWeightKg = selectLatest(context.reader, 'weightKg', 'value', 1);
+  return findChildRechecks(context, 'weightLoss', 'weightKg', lt(weightKg, previousWeightKg));
+};
+
+const findUnscreenedPregnancies: SuggestionRule = (context) => {
+  const { reader, today } = context;
+  const screenedAt = selectLatest<Instant>(reader, 'maternalStage', 'time');
+  const condition = and(
+    eq(selectLatest(reader, 'maternalStage', 'value'), 'pregnant'),
+    lt(screenedAt, getWindowStart(today, PREGNANCY_RECHECK_DAYS)),
+    gte(screenedAt, getWindowStart(today, PREGNANCY_DURATION_DAYS)),
+  );
+  return findRechecks(context, 'pregnancy', screenedAt, condition);
+};
+
+/** No member was registered, screened or visited recently, or has a pending task. Suggests the first one registered. */
+const findUnseenHouseholds: SuggestionRule = async ({ reader, chwId, today }) => {
+  const since = getWindowStart(today, HOUSEHOLD_VISIT_DAYS);
+  const isRecentVisit = and(
+    eq(tasks.patientId, patients.id),
+    eq(tasks.type, 'visit'),
+    gte(tasks.completedAt, since),
+  );
+  const isCovered = or(
+    gte(patients.createdAt, since),
+    exists(
+      reader
+        .select(ONE)
+        .from(screenings)
+        .where(and(IS_PATIENT_SCREENING, gte(screenings.performedAt, since))),
+    ),
+    exists(reader.select(ONE).from(tasks).where(isRecentVisit)),
+    matchPendingTask(reader),
+  );
+  // One row per spelling of a household. With `min`, SQLite takes the plain columns from the earliest row.
+  const rows = await reader
+    .select({
+      id: patients.id,
+      givenName: patients.givenName,
+      familyName: patients.familyName,
+      area: patients.area,
+      householdHead: patients.householdHead,
+      coveredCount: sql<number>`sum(${isCovered})`,
+    })
+    .from(patients)
+    .where(matchCaseload(chwId))
+    .groupBy(patients.area, sql`coalesce(${patients.householdHead}, ${patientNameColumn})`)
+    .orderBy(sql`min(${patients.createdAt})`);
+
+  const excludedKeys = new Set(rows.filter((row) => row.coveredCount > 0).map(getHouseholdKey));
+  const suggestions: Suggestion[] = [];
+  for (const row of rows.filter(({ coveredCount }) => coveredCount === 0)) {
+    const householdKey = getHouseholdKey(row);
+    if (excludedKeys.has(householdKey)) continue;
+    excludedKeys.add(householdKey);
+    suggestions.push({
+      reason: 'household',
+      patientId: row.id,
+      patientName: getFullName(row),
+      area: row.area,
+      screenedAt: null,
+    });
+  }
+  return suggestions;
+};
+
+/** In order of priority. */
+export const SUGGESTION_RULES = [
+  findUnreferredRedFlags,
+  findLowMuac,
+  findWeightLoss,
+  findUnscreenedPregnancies,
+  findUnseenHouseholds,
+];
