@@ -14,9 +14,10 @@ const EXPORT_DIRECTORY = path.join(ROOT_DIRECTORY, '.cache/preview');
 async function exportPreview(backend: Backend): Promise<void> {
   await promisify(execFile)(
     getNodeBinaryPath('expo'),
-    ['export', '--platform', 'web', '--output-dir', EXPORT_DIRECTORY],
+    ['export', DEV_DIRECTORY, '--platform', 'web', '--output-dir', EXPORT_DIRECTORY],
     {
-      cwd: DEV_DIRECTORY,
+      // Tailwind reads its configuration from the working directory.
+      cwd: ROOT_DIRECTORY,
       env: { ...process.env, EXPO_PUBLIC_API_URL: backend.apiUrl, EXPO_PUBLIC_LIVE_URL: backend.liveUrl },
     },
   );
@@ -49,7 +50,7 @@ export async function startServers({
       name: 'preview',
       command: getNodeBinaryPath('expo'),
       args: ['serve', EXPORT_DIRECTORY, '--port', String(E2E_PORTS.preview)],
-      cwd: DEV_DIRECTORY,
+      cwd: ROOT_DIRECTORY,
       port: E2E_PORTS.preview,
     });
   } catch (error) {
