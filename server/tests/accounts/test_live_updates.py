@@ -21,7 +21,14 @@ def open_socket(app, settings, start_process):
     """Return a function that connects with the given credentials, and returns socket and reply."""
     with socket.create_server(("127.0.0.1", 0)) as listener, ExitStack() as open_sockets:
         start_process(
-            *("gunicorn", "--worker-class", "gevent", "--graceful-timeout", "0"),
+            *(
+                "gunicorn",
+                "--no-control-socket",
+                "--worker-class",
+                "gevent",
+                "--graceful-timeout",
+                "0",
+            ),
             *("--bind", f"fd://{listener.fileno()}", "hodi.live.wsgi:app"),
             pass_fds=[listener.fileno()],
         )
