@@ -8,6 +8,7 @@ import {
 import type { Database } from '@/lib/db/database';
 import type { UserSession } from '@/lib/session/userSession';
 
+import { useIsAdmin } from './account';
 import { useLocalList, type PageRequest } from './localData';
 import { useIsOnline } from './network';
 import { REMOTE_QUERY_KEY } from './remoteData';
@@ -16,7 +17,8 @@ import { useSyncStatus } from './sync';
 
 /** True for an admin whose phone holds only their own work and the records that they have opened. */
 export function useIsLargeOrganization(): boolean {
-  return useSyncStatus().scope === 'own';
+  const isAdmin = useIsAdmin();
+  return useSyncStatus().scope === 'own' && isAdmin;
 }
 
 /** A paged list from SQLite or, in a large organization while online, from the server's directory. */
