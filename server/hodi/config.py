@@ -21,6 +21,7 @@ class Settings(DatabaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     # Above this patient count, an admin's pull carries only their own work.
     admin_full_sync_patient_limit: int = 20_000
+    pull_page_size: int = Field(2_000, ge=1)
     # Above this row count, the worker builds an export.
     export_inline_row_limit: int = 5_000
     log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"

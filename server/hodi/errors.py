@@ -99,13 +99,17 @@ def create_forbidden_error(message: str) -> ApiError:
     return ApiError(403, ErrorCode.FORBIDDEN, message)
 
 
+def format_field_path(location: tuple[int | str, ...]) -> str:
+    """A key comes from the input, and a push receipt stores the path in JSONB, which has no NUL."""
+    return ".".join(map(str, location)).replace("\x00", "") or "body"
+
+
 def convert_validation_error(error: ValidationError) -> ApiError:
     """Map each invalid field's dotted path to a code. Input values are never echoed."""
-    return create_validation_error(
-        {
-            ".".join(map(str, detail["loc"])) or "body": FIELD_CODE_BY_ERROR_TYPE.get(
-                detail["type"], ErrorCode.INVALID_VALUE
-            )
-            for detail in error.errors(include_url=False, include_input=False)
-        }
-    )
+    fields = {
+        format_field_path(detail["loc"]): FIELD_CODE_BY_ERROR_TYPE.get(
+            detail["type"], ErrorCode.INVALID_VALUE
+        )
+        for detail in error.errors(include_url=False, include_input=False)
+    }
+    return create_validation_error(fields)

@@ -5,8 +5,10 @@ from uuid import UUID
 
 from sqlalchemy import Update, func, insert, literal, select, update
 
-from hodi.activity.recording import record_activity
+from hodi.activity.models import ActivityEntry
+from hodi.activity.recording import build_activity_row
 from hodi.auth.guards import Actor
+from hodi.bulk_insert import insert_rows
 from hodi.db import db
 from hodi.errors import ApiError, ErrorCode, create_forbidden_error, create_validation_error
 from hodi.live.publisher import publish_change
@@ -70,8 +72,11 @@ def reassign_patients(
     for entity_type, model in CHILD_MODELS.items():
         move_rows(entity_type, model, update(model).where(model.patient_id.in_(patient_ids)))
     move_pending_tasks(org_id, patient_ids, from_user_id, to_user_id)
-    for patient_id in patient_ids:
-        record_activity(actor.user, "reassigned", "patient", patient_id, patient_id=patient_id)
+    activity_rows = [
+        build_activity_row(actor.user, "reassigned", "patient", patient_id, patient_id=patient_id)
+        for patient_id in patient_ids
+    ]
+    insert_rows(ActivityEntry, activity_rows)
     db.session.commit()
     publish_change(org_id, {from_user_id, to_user_id})
     return len(patient_ids)

@@ -10,7 +10,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from hodi.activity.models import ActivityAction
-from hodi.activity.recording import record_activity
+from hodi.activity.recording import ActivityRow, build_activity_row
 from hodi.auth.guards import Actor
 from hodi.db import db
 from hodi.errors import create_forbidden_error
@@ -55,6 +55,7 @@ class PushBatch:
     clock: PhoneClock
     change_number: int
     rows: PushRows
+    activity_rows: list[ActivityRow] = field(default_factory=list)
     notified_user_ids: set[UUID] = field(default_factory=set)
     notifies_everyone: bool = False
     # Patients whose incoming summaries must reach the receivers again.
@@ -152,9 +153,10 @@ class PushBatch:
             record.id if isinstance(record, Patient) else getattr(record, "patient_id", None)
         )
         entity_type = ENTITY_TYPE_BY_MODEL[type(record)]
-        record_activity(
+        row = build_activity_row(
             self.actor.user, action, entity_type, record.id, status=status, patient_id=patient_id
         )
+        self.activity_rows.append(row)
 
     def _mark_changed(self, record: Record, previous_holder_ids: Collection[UUID]) -> None:
         """Queue `record` for its holders' next pull, and a removal for those who lost it."""

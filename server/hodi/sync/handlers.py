@@ -87,4 +87,5 @@ def apply_edits(batch: PushBatch, edits: Sequence[Edit[Any]]) -> dict[UUID, Outc
                 outcomes[edit.item_id] = handler.apply_edit(batch, edit)
             except ApiError as error:
                 outcomes[edit.item_id] = Outcome.create_refusal(error)
+        batch.rows.insert_added_rows()
     return outcomes

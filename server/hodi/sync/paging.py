@@ -7,13 +7,12 @@ from uuid import UUID
 
 from sqlalchemy import BigInteger, Text, Uuid, bindparam, cast, func, select, tuple_
 
+from hodi.config import get_settings
 from hodi.db import db
 from hodi.sync.cursor import MAX_UUID, Position
 from hodi.sync.schemas import Scope
 from hodi.sync.sources import REMOVALS, SOURCES, Source, WireRecord
 from hodi.sync.visibility import AnySelect, Viewer, restrict_to_visible
-
-PAGE_SIZE = 2_000
 
 
 @dataclass
@@ -80,7 +79,7 @@ def fill_page(page: Page, viewer: Viewer) -> None:
     counts = connection.execute(build_count_query(viewer.scope), parameters).one()
     page.remaining_count = sum(counts)
     for index, (source, count) in enumerate(zip(SOURCES, counts, strict=True)):
-        capacity = PAGE_SIZE - page.record_count
+        capacity = get_settings().pull_page_size - page.record_count
         if count == 0 or capacity == 0:
             continue
         query = build_page_query(source, viewer.scope)

@@ -4,9 +4,11 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import insert, select, update
+from sqlalchemy import select, update
 
-from hodi.auth.guards import Actor
+from hodi.activity.models import ActivityEntry
+from hodi.auth.guards import Actor, ensure_active
+from hodi.bulk_insert import insert_rows
 from hodi.clock import format_instant, get_now, truncate_to_milliseconds
 from hodi.db import db
 from hodi.facilities.models import FacilityReceiver
@@ -35,16 +37,18 @@ def load_receipts(actor: Actor, items: Sequence[PushItem]) -> dict[UUID, Outcome
 
 
 def save_receipts(actor: Actor, outcomes: dict[UUID, Outcome]) -> None:
+    created_at = get_now()
     receipts = [
         {
             "id": item_id,
             "org_id": actor.org_id,
             "user_id": actor.user_id,
             "result": outcome.model_dump(mode="json", exclude_none=True),
+            "created_at": created_at,
         }
         for item_id, outcome in outcomes.items()
     ]
-    db.session.execute(insert(PushReceipt), receipts)
+    insert_rows(PushReceipt, receipts)
 
 
 def refresh_incoming_summaries(batch: PushBatch) -> None:
@@ -71,6 +75,7 @@ def write_items(actor: Actor, items: Sequence[PushItem], clock: PhoneClock) -> d
     change_number = reserve_change_number(actor.org_id)
     db.session.refresh(actor.organization)
     db.session.refresh(actor.user)
+    ensure_active(actor.user)
     replayed_outcomes = load_receipts(actor, items)
     new_items = {item.id: item for item in items if item.id not in replayed_outcomes}
     if not new_items:
@@ -81,6 +86,7 @@ def write_items(actor: Actor, items: Sequence[PushItem], clock: PhoneClock) -> d
     batch = PushBatch(actor, clock, change_number, PushRows(actor.org_id, edits))
     outcomes |= apply_edits(batch, edits)
     refresh_incoming_summaries(batch)
+    insert_rows(ActivityEntry, batch.activity_rows)
     save_receipts(actor, outcomes)
     actor.user.last_synced_at = clock.now
     db.session.commit()

@@ -7,6 +7,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from hodi.bulk_insert import insert_rows
 from hodi.db import TenantModel, db
 from hodi.errors import ApiError, ErrorCode
 from hodi.facilities.models import Facility, FacilityReceiver
@@ -38,6 +39,7 @@ class PushRows:
     def __init__(self, org_id: UUID, edits: Sequence[Edit[Any]]) -> None:
         self._org_id = org_id
         self._row_by_key: dict[tuple[type[TenantModel], UUID], TenantModel] = {}
+        self._added_rows_by_model: dict[type[TenantModel], list[TenantModel]] = defaultdict(list)
         self._tombstone_by_key: dict[tuple[EntityType, UUID], Tombstone] = {}
         self.receivers_by_facility_id: dict[UUID, list[FacilityReceiver]] = defaultdict(list)
         self.tasks_by_referral_id: dict[UUID, list[Task]] = defaultdict(list)
@@ -85,10 +87,17 @@ class PushRows:
             self.tasks_by_referral_id[cast(UUID, task.referral_id)].append(task)
 
     def add_row(self, row: TenantModel) -> None:
-        """Insert `row`, and let later items of the push refer to it."""
+        """Let later items refer to `row`, and keep it for insert_added_rows."""
         row.org_id = self._org_id
-        db.session.add(row)
         self._row_by_key[type(row), row.id] = row
+        self._added_rows_by_model[type(row)].append(row)
+
+    def insert_added_rows(self) -> None:
+        """The rows bypass the session, so changing one of them afterwards has no effect."""
+        for model, rows in self._added_rows_by_model.items():
+            names = model.__table__.columns.keys()
+            insert_rows(model, [{name: getattr(row, name) for name in names} for row in rows])
+        self._added_rows_by_model.clear()
 
     def find_row(self, model: type[Model], record_id: UUID) -> Model | None:
         row = self._row_by_key.get((model, record_id))

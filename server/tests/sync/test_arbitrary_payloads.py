@@ -33,6 +33,7 @@ AWKWARD_VALUES = [
     [None],
     ["\x00"],
     {"\ud800": 1},
+    {"\x00": 1},
     {"weightKg": 10**400},
     {"weightKg": float("nan")},
     {"notes": "\x00"},

@@ -11,8 +11,8 @@ from tests.sync.phone import (
 
 
 @pytest.fixture
-def small_pages(monkeypatch):
-    monkeypatch.setattr("hodi.sync.paging.PAGE_SIZE", 3)
+def small_pages(settings):
+    settings.pull_page_size = 3
 
 
 def test_page_matches_the_published_schema_exactly(factory, organization, phone, chw, patient):
