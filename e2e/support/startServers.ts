@@ -14,7 +14,7 @@ const EXPORT_DIRECTORY = path.join(ROOT_DIRECTORY, '.cache/preview');
 async function exportPreview(backend: Backend): Promise<void> {
   await promisify(execFile)(
     getNodeBinaryPath('expo'),
-    ['export', DEV_DIRECTORY, '--platform', 'web', '--output-dir', EXPORT_DIRECTORY],
+    ['export', '--platform', 'web', '--output-dir', EXPORT_DIRECTORY, DEV_DIRECTORY],
     {
       // Tailwind reads its configuration from the working directory.
       cwd: ROOT_DIRECTORY,
