@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -66,7 +67,7 @@ function SearchableList({
   const list = usePatientList({ search, active, assignedChwId });
   return (
     <>
-      <View className="gap-1 px-4 pb-2 pt-3">
+      <View className={clsx('gap-1.5 px-4 pt-4', hasStatusFilter ? 'pb-2' : 'pb-3')}>
         <SearchField
           label={t('patients.search')}
           value={searchText}

@@ -1,4 +1,4 @@
-import { and, between, eq, like, or, sql } from 'drizzle-orm';
+import { and, between, eq, like, or, sql, type SQL } from 'drizzle-orm';
 
 import { addCalendarDays, countDaysBetween, type CalendarDate } from '@/lib/dates';
 import type { Reader } from '@/lib/db/database';
@@ -8,12 +8,12 @@ import type { Patient } from '@/lib/records';
 
 import { getAge, getAgeInDays, type AgeFields } from './age';
 import type { PatientName } from './labels';
-import { isSameName, isSimilarName } from './similarNames';
+import { isSameName, isSimilarName, toComparableName } from './similarNames';
 
 const DAYS_PER_YEAR = 366;
 /** An estimate may be this fraction of the age away from the truth. */
-const ESTIMATE_ERROR_FRACTION = 0.2;
-const MAX_ESTIMATE_ERROR_DAYS = 10 * DAYS_PER_YEAR;
+const ESTIMATE_ERROR_FRACTION = 0.25;
+const MAX_ESTIMATE_ERROR_DAYS = 15 * DAYS_PER_YEAR;
 /** People this far apart who share a name and a phone are a parent and a child. */
 const GENERATION_GAP_DAYS = 15 * DAYS_PER_YEAR;
 /** The last digits identify a number with or without its country code. */
@@ -37,20 +37,18 @@ function getEstimateToleranceDays(entered: DuplicateFields, today: CalendarDate)
   return Math.min(MAX_ESTIMATE_ERROR_DAYS, DAYS_PER_YEAR + errorDays);
 }
 
-/** A match has a similar name, and either the same sex and a close age, or the same phone. */
-export function isLikelyDuplicate(
-  entered: DuplicateFields,
-  existing: DuplicateFields,
-  today: CalendarDate,
-): boolean {
-  if (!isSimilarName(entered, existing)) return false;
+function hasSameName(first: PatientName, second: PatientName): boolean {
+  return isSameName(toComparableName(first), toComparableName(second));
+}
 
+/** Besides a similar name, a match has the same sex and a close age, or the same phone. */
+function hasMatchingDetails(entered: DuplicateFields, existing: Patient, today: CalendarDate): boolean {
   const [enteredAge, existingAge] = [getAge(entered), getAge(existing)];
   const ageGapDays = Math.abs(countDaysBetween(enteredAge.birthDate, existingAge.birthDate));
   const hasSameSex = entered.sex === existing.sex;
   if (hasSamePhone(entered, existing)) {
     // Paul and Paula on one phone are siblings; an identical name with another sex is a wrong tap.
-    return ageGapDays < GENERATION_GAP_DAYS && (hasSameSex || isSameName(entered, existing));
+    return ageGapDays < GENERATION_GAP_DAYS && (hasSameSex || hasSameName(entered, existing));
   }
   const areBothExact = enteredAge.precision === 'exact' && existingAge.precision === 'exact';
   return (
@@ -58,32 +56,37 @@ export function isLikelyDuplicate(
   );
 }
 
-/** Returns the patients on this phone, active or not, who are likely to be the `entered` person. */
+/** Selects a superset of the patients whom `hasMatchingDetails` accepts. */
+function buildCandidateCondition(entered: DuplicateFields, today: CalendarDate): SQL | undefined {
+  const { birthDate } = getAge(entered);
+  const toleranceDays = getEstimateToleranceDays(entered, today);
+  const hasCloseAge = between(
+    sql`coalesce(${patients.dob}, date(${patients.ageEstimatedOn}, -${patients.estimatedAgeYears} || ' years'))`,
+    addCalendarDays(birthDate, -toleranceDays),
+    addCalendarDays(birthDate, toleranceDays),
+  );
+  const sharesPhone =
+    entered.phone === null ? undefined : like(patients.phone, `%${getSubscriberNumber(entered.phone)}`);
+  return or(and(eq(patients.sex, entered.sex), hasCloseAge), sharesPhone);
+}
+
+/** Returns the patients on this phone, active or not, who are likely to be `entered`; identical names first. */
 export async function findLikelyDuplicates(
   reader: Reader,
   entered: DuplicateFields,
   today: CalendarDate,
 ): Promise<Patient[]> {
-  const { id, givenName, familyName, sex, phone, dob, dobApproximate, estimatedAgeYears, ageEstimatedOn } =
-    patients;
-  const { birthDate } = getAge(entered);
-  const toleranceDays = getEstimateToleranceDays(entered, today);
-  const hasCloseAge = between(
-    sql`coalesce(${dob}, date(${ageEstimatedOn}, -${estimatedAgeYears} || ' years'))`,
-    addCalendarDays(birthDate, -toleranceDays),
-    addCalendarDays(birthDate, toleranceDays),
-  );
-  const sharesPhone =
-    entered.phone === null ? undefined : like(phone, `%${getSubscriberNumber(entered.phone)}`);
-
   const candidates = await reader
-    .select({ id, givenName, familyName, sex, phone, dob, dobApproximate, estimatedAgeYears, ageEstimatedOn })
+    .select({ id: patients.id, givenName: patients.givenName, familyName: patients.familyName })
     .from(patients)
-    .where(or(and(eq(sex, entered.sex), hasCloseAge), sharesPhone));
-  const matchIds = candidates
-    .filter((candidate) => isLikelyDuplicate(entered, candidate, today))
-    .sort((first, second) => Number(isSameName(entered, second)) - Number(isSameName(entered, first)))
-    .slice(0, MAX_MATCH_COUNT)
-    .map((match) => match.id);
-  return readRecords(reader, 'patient', matchIds);
+    .where(buildCandidateCondition(entered, today));
+  const enteredName = toComparableName(entered);
+  const similarIds = candidates
+    .filter((candidate) => isSimilarName(enteredName, toComparableName(candidate)))
+    .map(({ id }) => id);
+
+  return (await readRecords(reader, 'patient', similarIds))
+    .filter((patient) => hasMatchingDetails(entered, patient, today))
+    .sort((first, second) => Number(hasSameName(entered, second)) - Number(hasSameName(entered, first)))
+    .slice(0, MAX_MATCH_COUNT);
 }

@@ -40,8 +40,9 @@ function selectLastVisit(reader: Reader) {
     .where(and(eq(screenings.patientId, patients.id), eq(screenings.enteredInError, false)))
     .orderBy(desc(screenings.performedAt))
     .limit(1);
+  // The unary plus keeps SQLite on the patient's index instead of scanning every completed task.
   const lastVisitTask = reader
-    .select({ at: sql`max(${tasks.completedAt})` })
+    .select({ at: sql`max(+${tasks.completedAt})` })
     .from(tasks)
     .where(and(eq(tasks.patientId, patients.id), eq(tasks.status, 'done'), eq(tasks.type, 'visit')));
   return sql<Instant | null>`nullif(max(coalesce(${lastScreening}, ''), coalesce(${lastVisitTask}, '')), '')`;
