@@ -13,6 +13,7 @@ from hodi.exports.pdf import theme
 
 CHART_HEIGHT = 160
 MAX_AXIS_LABEL_COUNT = 7
+MAX_BAR_WIDTH = 40
 MAX_GRID_LINE_COUNT = 5
 METER_HEIGHT = 6
 
@@ -65,7 +66,9 @@ def draw_bar_chart(
     chart.data = [list(counts)]
     chart.bars[0].fillColor = theme.CHART
     chart.bars.strokeColor = None
-    chart.groupSpacing = 4
+    # reportlab reads these two as percentages of the width that each bar is given.
+    chart.barWidth = min(70, 100 * MAX_BAR_WIDTH * len(counts) // chart.width)
+    chart.groupSpacing = 100 - chart.barWidth
 
     label_step = ceil(len(labels) / MAX_AXIS_LABEL_COUNT)
     chart.categoryAxis.categoryNames = [
