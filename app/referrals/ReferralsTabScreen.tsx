@@ -10,7 +10,7 @@ export function ReferralsTabScreen(): ReactElement {
   return (
     <TabScreen
       title={t('navigation.referrals')}
-      action={<SyncChip />}
+      action={<SyncChip isShort />}
       isScrollable={false}
       floatingButton={<NewReferralButton />}
     >

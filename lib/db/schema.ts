@@ -78,6 +78,8 @@ export const screenings = sqliteTable(
   (table) => [
     index('screenings_by_patient').on(table.patientId, table.performedAt),
     index('screenings_by_performer').on(table.performedBy, table.performedAt),
+    index('screenings_by_template').on(table.templateId, table.performedAt, table.patientId),
+    index('screenings_by_urgency').on(table.urgency, table.performedAt),
   ],
 );
 

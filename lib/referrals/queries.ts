@@ -1,6 +1,7 @@
 import { and, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 
 import type { Reader } from '@/lib/db/database';
+import { withoutIndex } from '@/lib/db/planner';
 import { readRecord } from '@/lib/db/recordStore';
 import { patients, referrals, tasks } from '@/lib/db/schema';
 import { getFullName, type PatientIdentity } from '@/lib/patients/labels';
@@ -48,7 +49,7 @@ export async function listReferrals(
     .leftJoin(patients, eq(patients.id, referrals.patientId))
     .where(
       and(
-        isOpen ? IS_OPEN : inArray(referrals.status, CLOSED_REFERRAL_STATUSES),
+        isOpen ? IS_OPEN : inArray(withoutIndex(referrals.status), CLOSED_REFERRAL_STATUSES),
         afterValues ? sql`${sortColumns} < ${afterValues}` : undefined,
       ),
     )

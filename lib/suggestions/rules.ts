@@ -1,6 +1,21 @@
 // The rules behind "Who to visit next". Each considers only the CHW's active patients, and ignores
 // screenings that were entered in error.
-import { and, desc, eq, exists, gt, gte, isNotNull, lt, lte, not, or, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  exists,
+  gt,
+  gte,
+  inArray,
+  isNotNull,
+  lt,
+  lte,
+  not,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 
 import {
   addCalendarDays,
@@ -14,6 +29,7 @@ import { patients, referrals, screenings, tasks } from '@/lib/db/schema';
 import { getHouseholdKey } from '@/lib/patients/household';
 import { getFullName } from '@/lib/patients/labels';
 import { patientNameColumn } from '@/lib/patients/nameColumn';
+import { URGENCIES } from '@/lib/records';
 import { MODERATE_MUAC_CM } from '@/lib/screenings/indicators';
 
 import type { RuleContext, Suggestion, SuggestionReason, SuggestionRule } from './types';
@@ -100,12 +116,14 @@ const findUnreferredRedFlags: SuggestionRule = async ({ reader, chwId, today }) 
   const screenedAt = sql<Instant>`max(${screenings.performedAt})`;
   const rows = await reader
     .select({ ...PATIENT_FIELDS, screenedAt })
-    .from(patients)
-    .innerJoin(screenings, IS_PATIENT_SCREENING)
+    .from(screenings)
+    // A cross join fixes the join order, so that SQLite starts from the few flagged screenings.
+    .crossJoin(patients)
     .where(
       and(
+        IS_PATIENT_SCREENING,
         matchCaseload(chwId),
-        isNotNull(screenings.urgency),
+        inArray(screenings.urgency, URGENCIES),
         gte(screenings.performedAt, getWindowStart(today, RED_FLAG_WINDOW_DAYS)),
         not(exists(reader.select(ONE).from(referrals).where(isReferralOfScreening))),
         not(matchPendingTask(reader, lte(tasks.dueDate, today))),
@@ -130,10 +148,16 @@ const findWeightLoss: SuggestionRule = (context) => {
 const findUnscreenedPregnancies: SuggestionRule = (context) => {
   const { reader, today } = context;
   const screenedAt = selectLatest<Instant>(reader, 'maternalStage', 'time');
+  const since = getWindowStart(today, PREGNANCY_DURATION_DAYS);
+  const maternalPatientIds = reader
+    .select({ id: screenings.patientId })
+    .from(screenings)
+    .where(and(eq(screenings.templateId, 'maternal'), gte(screenings.performedAt, since)));
   const condition = and(
+    inArray(patients.id, maternalPatientIds),
     eq(selectLatest(reader, 'maternalStage', 'value'), 'pregnant'),
     lt(screenedAt, getWindowStart(today, PREGNANCY_RECHECK_DAYS)),
-    gte(screenedAt, getWindowStart(today, PREGNANCY_DURATION_DAYS)),
+    gte(screenedAt, since),
   );
   return findRechecks(context, 'pregnancy', screenedAt, condition);
 };

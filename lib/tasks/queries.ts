@@ -2,6 +2,7 @@ import { and, asc, desc, eq, getTableColumns, gt, gte, lt, lte, ne, sql, type SQ
 
 import { addCalendarDays, parseCalendarDate, type CalendarDate } from '@/lib/dates';
 import type { Reader } from '@/lib/db/database';
+import { withoutIndex } from '@/lib/db/planner';
 import { patients, referrals, tasks } from '@/lib/db/schema';
 import { patientNameColumn } from '@/lib/patients/nameColumn';
 import type { Task, TaskStatus, Urgency } from '@/lib/records';
@@ -61,6 +62,7 @@ async function readTaskGroup(reader: Reader, condition: SQL | undefined): Promis
 export async function readDayPlan(reader: Reader, assigneeId: string, today: CalendarDate): Promise<DayPlan> {
   const isAssigned = eq(tasks.assigneeId, assigneeId);
   const isDoneToday = and(
+    eq(withoutIndex(tasks.assigneeId), assigneeId),
     eq(tasks.status, 'done'),
     gte(tasks.completedAt, parseCalendarDate(today).toISOString()),
     lt(tasks.completedAt, parseCalendarDate(addCalendarDays(today, 1)).toISOString()),
@@ -68,7 +70,7 @@ export async function readDayPlan(reader: Reader, assigneeId: string, today: Cal
   return {
     overdue: await readTaskGroup(reader, and(isAssigned, IS_PENDING, lt(tasks.dueDate, today))),
     dueToday: await readTaskGroup(reader, and(isAssigned, IS_PENDING, eq(tasks.dueDate, today))),
-    doneTodayCount: await reader.$count(tasks, and(isAssigned, isDoneToday)),
+    doneTodayCount: await reader.$count(tasks, isDoneToday),
     upcomingCount: await reader.$count(tasks, and(isAssigned, IS_PENDING, gt(tasks.dueDate, today))),
   };
 }
@@ -81,6 +83,8 @@ function buildViewCondition({ view, today }: TaskFilter): SQL | undefined {
       return and(IS_PENDING, gt(tasks.dueDate, today));
     case 'finished':
       return ne(tasks.status, 'pending');
+    case 'done':
+      return eq(withoutIndex(tasks.status), view);
     default:
       return eq(tasks.status, view);
   }
@@ -99,7 +103,7 @@ export function listTasks(
     .where(
       and(
         buildViewCondition(filter),
-        filter.assigneeId ? eq(tasks.assigneeId, filter.assigneeId) : undefined,
+        filter.assigneeId ? eq(withoutIndex(tasks.assigneeId), filter.assigneeId) : undefined,
         after
           ? follows(sql`(${tasks[sortKey]}, ${tasks.id})`, sql`(${after[sortKey]}, ${after.id})`)
           : undefined,

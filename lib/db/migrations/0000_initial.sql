@@ -111,6 +111,8 @@ CREATE TABLE `screenings` (
 --> statement-breakpoint
 CREATE INDEX `screenings_by_patient` ON `screenings` (`patient_id`,`performed_at`);--> statement-breakpoint
 CREATE INDEX `screenings_by_performer` ON `screenings` (`performed_by`,`performed_at`);--> statement-breakpoint
+CREATE INDEX `screenings_by_template` ON `screenings` (`template_id`,`performed_at`,`patient_id`);--> statement-breakpoint
+CREATE INDEX `screenings_by_urgency` ON `screenings` (`urgency`,`performed_at`);--> statement-breakpoint
 CREATE TABLE `sync_state` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`cursor` text,
