@@ -20,11 +20,13 @@ export function ReferralDetailScreen({ route }: ScreenProps<'ReferralDetail'>): 
   const { referralId, patientId } = route.params;
   const { t } = useTranslation();
   const query = useReferralDetail(referralId);
-  const { referral, identity } = query.data ?? {};
+  const { referral, patient, identity } = query.data ?? {};
   // In a large organization this downloads the patient's records, the referral among them.
   const patientQuery = usePatient(referral?.patientId ?? patientId ?? null);
   const isDownloading = query.data === null && patientQuery.data === undefined;
-  const allowedStatuses = referral ? getAllowedStatuses(referral) : [];
+  const allowedStatuses = referral
+    ? getAllowedStatuses(referral, { hasPatientRecord: Boolean(patient) })
+    : [];
 
   return (
     <StackScreen
@@ -69,7 +71,7 @@ function StatusButtons({
         label={label}
         icon={nextStatus === 'received' ? 'inbox' : 'check'}
         isBusy={isSaving}
-        onPress={advanceStatus}
+        onPress={() => void advanceStatus()}
       />
       {statuses.includes('cancelled') && (
         <Button

@@ -106,7 +106,7 @@ export function TaskDetailScreen({ navigation, route }: ScreenProps<'TaskDetail'
             title={t('tasks.delete')}
             titleColor="danger"
             leading={<IconCircle name="trash-2" tone="danger" />}
-            onPress={confirmDeletion}
+            onPress={() => void confirmDeletion()}
           />
         </ListCard>
       )}

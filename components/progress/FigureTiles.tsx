@@ -16,10 +16,10 @@ interface FigureTileProps {
   value: number | null;
   previousValue: number | null;
   formatValue: (value: number) => string;
-  detail?: string | false;
+  details?: string[] | false;
 }
 
-function FigureTile({ label, value, previousValue, formatValue, detail }: FigureTileProps): ReactElement {
+function FigureTile({ label, value, previousValue, formatValue, details }: FigureTileProps): ReactElement {
   const { t } = useTranslation();
   const change = value === null || previousValue === null ? 0 : value - previousValue;
   return (
@@ -30,11 +30,12 @@ function FigureTile({ label, value, previousValue, formatValue, detail }: Figure
         {change > 0 && <Icon name="trending-up" color="primary" />}
         {change < 0 && <Icon name="trending-down" color="text-muted" />}
       </View>
-      {detail ? (
-        <Text variant="chip" color="primary-text">
-          {detail}
-        </Text>
-      ) : null}
+      {details &&
+        details.map((detail) => (
+          <Text key={detail} variant="chip" color="primary-text">
+            {detail}
+          </Text>
+        ))}
       {previousValue !== null && (
         <Text variant="caption" color="text-muted" className="mt-auto pt-1">
           {t('progress.previousPeriod', { value: formatValue(previousValue) })}
@@ -58,6 +59,8 @@ export function FigureTiles({ totals, previousTotals }: FigureTilesProps): React
   const { formatNumber, formatPercent } = useFormat();
   const { referralsOpened, referralsCompleted, tasksDue, tasksDone } = totals;
 
+  const formatFraction = (part: number, total: number): string =>
+    t('common.fraction', { part: formatNumber(part), total: formatNumber(total) });
   const getCountProps = (name: 'patientsRegistered' | 'screeningsDone' | 'referralsOpened') => ({
     label: t(`progress.${name}`),
     value: totals[name],
@@ -74,13 +77,13 @@ export function FigureTiles({ totals, previousTotals }: FigureTilesProps): React
       <View className="flex-row gap-2">
         <FigureTile
           {...getCountProps('referralsOpened')}
-          detail={
-            referralsOpened > 0 &&
-            t('progress.referralCompletion', {
-              percent: formatPercent(referralsCompleted / referralsOpened),
-              part: formatNumber(referralsCompleted),
-              total: formatNumber(referralsOpened),
-            })
+          details={
+            referralsOpened > 0 && [
+              t('progress.referralCompletion', {
+                percent: formatPercent(referralsCompleted / referralsOpened),
+              }),
+              formatFraction(referralsCompleted, referralsOpened),
+            ]
           }
         />
         <FigureTile
@@ -88,10 +91,7 @@ export function FigureTiles({ totals, previousTotals }: FigureTilesProps): React
           value={getTaskRate(totals)}
           previousValue={getTaskRate(previousTotals)}
           formatValue={formatPercent}
-          detail={
-            tasksDue > 0 &&
-            t('common.fraction', { part: formatNumber(tasksDone), total: formatNumber(tasksDue) })
-          }
+          details={tasksDue > 0 && [formatFraction(tasksDone, tasksDue)]}
         />
       </View>
     </View>

@@ -22,7 +22,13 @@ export function DueTaskRow({ task }: { task: TaskItem }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const isSwipingRef = useRef(false);
   const { closeTask } = useTaskStatusActions(task.id);
+
+  function openTask(): void {
+    // The release that ends a swipe is not a tap.
+    if (!isSwipingRef.current) navigation.navigate('TaskDetail', { taskId: task.id });
+  }
 
   function finishSwipe(): void {
     closeTask('done');
@@ -35,14 +41,16 @@ export function DueTaskRow({ task }: { task: TaskItem }): ReactElement {
       ref={swipeableRef}
       leftThreshold={SWIPE_THRESHOLD}
       renderLeftActions={() => <SwipeBackground />}
+      onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
       onSwipeableOpen={finishSwipe}
+      onSwipeableClose={() => (isSwipingRef.current = false)}
     >
       <ListRow
         title={getTaskTitle(t, task)}
         details={[task.patientId === null ? t('tasks.noPatient') : task.patientName]}
         leading={<TaskIcon task={task} />}
         action={<CompleteTaskButton task={task} />}
-        onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
+        onPress={openTask}
       >
         <View className="mt-1 flex-row flex-wrap gap-1.5">
           <TaskStatusChip task={task} />
