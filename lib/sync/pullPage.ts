@@ -6,7 +6,7 @@ import { members, templates } from '@/lib/db/schema';
 import { ENTITY_TYPES } from '@/lib/records';
 import type { Workspace } from '@/lib/workspace';
 
-import { finishRestore, readUnconfirmedIds, reconcileRestoredPage } from './restore';
+import { finishRestore, readUnconfirmedIds, reconcileRestoredPage, releaseStalledItems } from './restore';
 import { applyServerChanges, toServerChanges, type ServerChange } from './serverChanges';
 import { measureClock, NEW_DOWNLOAD_STATE, readSyncState, updateSyncState } from './syncState';
 
@@ -14,12 +14,15 @@ export function countPageRecords({ changes }: PullResponse): number {
   return Object.values(changes).reduce((count, records) => count + (records?.length ?? 0), 0);
 }
 
-/** Stores a page together with its cursor, so that an interrupted sync resumes after the last whole page. */
+/**
+ * Stores a page together with its cursor, so that an interrupted sync resumes after the last whole page.
+ * Returns whether the page has made outbox items ready to send.
+ */
 export async function storePullPage(
   transaction: Transaction,
   workspace: Workspace,
   page: PullResponse,
-): Promise<void> {
+): Promise<boolean> {
   const state = await readSyncState(transaction);
   // Removals come first: a record that is in both lists was lost and then regained.
   const pageChanges: ServerChange[] = [
@@ -29,6 +32,7 @@ export async function storePullPage(
   const changes = state.isRestoring
     ? await reconcileRestoredPage(transaction, workspace, pageChanges)
     : pageChanges;
+  const hasReleasedItems = await releaseStalledItems(transaction, workspace, changes);
   await applyServerChanges(transaction, changes);
   await replaceRows(transaction, members, page.changes.user ?? []);
   await replaceRows(
@@ -53,6 +57,7 @@ export async function storePullPage(
         }
       : { downloadedCount: 0, remainingCount: null, isDownloadComplete: true, lastSyncAt: page.serverTime }),
   });
+  return hasReleasedItems || state.isRestoring;
 }
 
 /**

@@ -1,6 +1,6 @@
 // After the server is restored from a backup, the phone keeps everything, pulls afresh, and sends again
 // each record that the server lacks or holds older.
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 
 import { isInList } from '@/lib/db/bulk';
 import type { Reader, Transaction } from '@/lib/db/database';
@@ -9,7 +9,13 @@ import { deferredChanges, outbox, patients, unconfirmedRecords } from '@/lib/db/
 import { ENTITY_TYPES, type EntityType, type SyncedRecord } from '@/lib/records';
 import type { Workspace } from '@/lib/workspace';
 
-import { isPendingEdit, replacePendingEdits } from './outbox';
+import {
+  deleteOutboxItem,
+  getReferencedIds,
+  isPendingEdit,
+  reissueOutboxItem,
+  replacePendingEdits,
+} from './outbox';
 import type { ServerChange } from './serverChanges';
 import { NEW_DOWNLOAD_STATE, updateSyncState } from './syncState';
 
@@ -76,6 +82,11 @@ function canRecreate(
   return entityType !== 'facility';
 }
 
+function withServerVersion(record: SyncedRecord, serverCopy: SyncedRecord | null): SyncedRecord {
+  const version = serverCopy && 'version' in serverCopy ? serverCopy.version : 0;
+  return 'version' in record ? { ...record, version } : record;
+}
+
 async function resendRecord(
   transaction: Transaction,
   itemId: string,
@@ -83,8 +94,7 @@ async function resendRecord(
   record: SyncedRecord,
   serverCopy: SyncedRecord | null,
 ): Promise<void> {
-  const version = serverCopy && 'version' in serverCopy ? serverCopy.version : 0;
-  const payload = 'version' in record ? { ...record, version } : record;
+  const payload = withServerVersion(record, serverCopy);
   if (payload !== record) await writeRecords(transaction, entityType, [payload]);
   await replacePendingEdits(transaction, {
     id: itemId,
@@ -146,4 +156,47 @@ export async function finishRestore(transaction: Transaction, workspace: Workspa
   }
   await transaction.delete(unconfirmedRecords);
   await updateSyncState(transaction, { isRestoring: false });
+}
+
+/**
+ * A re-sent record can be refused only because another phone has yet to re-send what it references, or the
+ * admin has yet to repeat a lost reassignment. When `changes` shows that this has happened, the item is queued
+ * again, or dropped if the server now holds the same copy. Returns whether any item was affected.
+ */
+export async function releaseStalledItems(
+  transaction: Transaction,
+  workspace: Workspace,
+  changes: ServerChange[],
+): Promise<boolean> {
+  const serverCopies = new Map(changes.map((change) => [change.entityId, change.record]));
+  if (serverCopies.size === 0) return false;
+  const creations = await transaction
+    .select()
+    .from(outbox)
+    .where(and(isNull(outbox.baseRecord), inArray(outbox.state, ['unsent', 'refused'])));
+
+  let hasReleased = false;
+  for (const item of creations) {
+    const serverCopy = serverCopies.get(item.entityId);
+    const hasReferenceArrived =
+      item.refusal?.code === 'reference_missing' &&
+      getReferencedIds(item.payload).some((id) => serverCopies.get(id));
+    if (serverCopy?.updatedAt === item.payload.updatedAt) {
+      await deleteOutboxItem(transaction, item);
+    } else if (serverCopy) {
+      // An older patient goes with version 0, so the server reports a conflict for the user to review.
+      const payload = withServerVersion(
+        item.payload,
+        hasLostChanges(item.payload, serverCopy) ? serverCopy : null,
+      );
+      await reissueOutboxItem(transaction, item, workspace.createId(), { payload, baseRecord: serverCopy });
+      await writeRecords(transaction, item.entityType, [payload]);
+    } else if (hasReferenceArrived) {
+      await reissueOutboxItem(transaction, item, workspace.createId());
+    } else {
+      continue;
+    }
+    hasReleased = true;
+  }
+  return hasReleased;
 }

@@ -38,15 +38,18 @@ async function pushOutbox({ workspace, syncApi, onProgress }: SyncContext): Prom
   }
 }
 
-async function pullChanges({ workspace, syncApi, onProgress }: SyncContext): Promise<void> {
+/** Returns whether the pull has made outbox items ready to send. */
+async function pullChanges({ workspace, syncApi, onProgress }: SyncContext): Promise<boolean> {
+  let hasNewItems = false;
   for (;;) {
     const state = await readSyncState(workspace.database);
     const page = await syncApi.pull(state.cursor);
-    await workspace.database.runTransaction((transaction) => storePullPage(transaction, workspace, page));
+    if (await workspace.database.runTransaction((transaction) => storePullPage(transaction, workspace, page)))
+      hasNewItems = true;
     await onProgress({
       hasDataChanged: !state.isDownloadComplete || countPageRecords(page) + page.removals.length > 0,
     });
-    if (!page.hasMore) return;
+    if (!page.hasMore) return hasNewItems;
   }
 }
 
@@ -56,9 +59,8 @@ export async function runSync(context: SyncContext): Promise<void> {
   for (let resetCount = 0; ; resetCount += 1) {
     try {
       // After a restore, the outbox is complete only once the phone has seen what the server holds.
-      if ((await readSyncState(database)).isRestoring) await pullChanges(context);
-      await pushOutbox(context);
-      await pullChanges(context);
+      if (!(await readSyncState(database)).isRestoring) await pushOutbox(context);
+      while (await pullChanges(context)) await pushOutbox(context);
       return;
     } catch (error) {
       if (!(error instanceof ApiError) || resetCount === MAX_RESET_COUNT) throw error;

@@ -1,7 +1,6 @@
 import type { ErrorCode } from '@/lib/api/errors';
 import type { PushItem, PushResult } from '@/lib/api/syncApi';
 import type { Patient, Referral, Screening, SyncedRecord, Task } from '@/lib/records';
-import { getAllowedStatuses } from '@/lib/referrals/rules';
 import { getReferencedIds } from '@/lib/sync/outbox';
 
 import { getOrganization, type FakeOrganization, type FakeStore, type User } from './store';
@@ -9,6 +8,7 @@ import { getVisibleCopy } from './visibility';
 
 export type Verdict = Omit<PushResult, 'id'>;
 
+const STAGES = { open: 0, received: 1, completed: 2, cancelled: 2 };
 const ACCEPTED: Verdict = { status: 200 };
 const FORBIDDEN: Verdict = { status: 403, code: 'forbidden' };
 
@@ -59,22 +59,27 @@ function writeScreening(organization: FakeOrganization, user: User, payload: Scr
   return ACCEPTED;
 }
 
+/** Keeps every entry. The status only advances, and the last entry always matches it. */
+function mergeHistory(stored: Referral, payload: Referral): Referral {
+  const steps = payload.history.filter(
+    (entry) => !stored.history.some(({ status, by }) => status === entry.status && by === entry.by),
+  );
+  const isLaterStage = STAGES[payload.status] > STAGES[stored.status];
+  const history = isLaterStage
+    ? [...stored.history, ...steps]
+    : [...stored.history.slice(0, -1), ...steps, ...stored.history.slice(-1)];
+  return { ...stored, history, status: history.at(-1)!.status, updatedAt: payload.updatedAt };
+}
+
 function writeReferral(organization: FakeOrganization, user: User, payload: Referral): Verdict {
   const { records } = organization;
   const stored = records.referral.get(payload.id);
   const isVisible = stored && getVisibleCopy(organization, user, 'referral', stored);
   if (!isVisible && !mayRecordFor(organization, user, payload.patientId)) return FORBIDDEN;
 
-  const referral: Referral = {
-    ...(stored ?? { ...payload, createdBy: user.id, incoming: null }),
-    updatedAt: payload.updatedAt,
-  };
-  for (const entry of payload.history) {
-    if (!getAllowedStatuses(referral, { hasPatientRecord: true }).includes(entry.status) || !stored) continue;
-    referral.status = entry.status;
-    referral.history = [...referral.history, entry];
-  }
-  if (referral.status !== payload.status) return { status: 200, record: stored };
+  const referral = stored
+    ? mergeHistory(stored, payload)
+    : { ...payload, createdBy: user.id, incoming: null };
   records.referral.set(referral.id, referral);
 
   for (const task of records.task.values()) {
@@ -85,7 +90,7 @@ function writeReferral(organization: FakeOrganization, user: User, payload: Refe
     if (referral.status === 'cancelled')
       records.task.set(task.id, { ...task, status: 'cancelled', updatedAt });
   }
-  return ACCEPTED;
+  return referral.history.length === payload.history.length ? ACCEPTED : { status: 200, record: referral };
 }
 
 function writeTask(organization: FakeOrganization, user: User, payload: Task): Verdict {
@@ -148,6 +153,7 @@ function writeItem(store: FakeStore, user: User, item: PushItem, updatedAt: stri
   const stored = organization.records.facility.get(payload.id);
   if (stored && stored.updatedAt > updatedAt) return { status: 200, record: stored };
   organization.records.facility.set(payload.id, payload);
+  if (String(stored?.receiverIds ?? []) !== String(payload.receiverIds)) organization.visibilityVersion += 1;
   return ACCEPTED;
 }
 

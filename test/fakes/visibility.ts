@@ -2,12 +2,13 @@ import type { EntityType, Referral, SyncedRecord } from '@/lib/records';
 
 import type { FakeOrganization, User } from './store';
 
-function toIncomingReferral({ records }: FakeOrganization, referral: Referral): Referral {
+function toIncomingReferral({ records }: Pick<FakeOrganization, 'records'>, referral: Referral): Referral {
   const patient = records.patient.get(referral.patientId);
   if (!patient) return referral;
   const { givenName, familyName, sex, dob, dobApproximate, estimatedAgeYears, ageEstimatedOn, shortCode } =
     patient;
-  const redFlags = records.screening.get(referral.screeningId ?? '')?.redFlags ?? [];
+  const screening = records.screening.get(referral.screeningId ?? '');
+  const redFlags = screening && !screening.enteredInError ? screening.redFlags : [];
   return {
     ...referral,
     incoming: {
@@ -26,7 +27,7 @@ function toIncomingReferral({ records }: FakeOrganization, referral: Referral): 
 
 /** Returns `record` as `user` may see it, or undefined. */
 export function getVisibleCopy(
-  organization: FakeOrganization,
+  organization: Pick<FakeOrganization, 'records'>,
   user: Pick<User, 'id' | 'role'>,
   entityType: EntityType,
   record: SyncedRecord,
@@ -35,9 +36,8 @@ export function getVisibleCopy(
   const patientId = 'patientId' in record ? record.patientId : record.id;
   const isOwnPatient = records.patient.get(patientId ?? '')?.assignedChwId === user.id;
   const isOwnTask = 'assigneeId' in record && record.assigneeId === user.id;
-  if (user.role === 'admin' || entityType === 'facility' || isOwnPatient || isOwnTask) return record;
-
   const isReceiver =
     'facilityId' in record && records.facility.get(record.facilityId)?.receiverIds.includes(user.id);
-  return isReceiver ? toIncomingReferral(organization, record) : undefined;
+  if (isReceiver) return toIncomingReferral(organization, record);
+  return user.role === 'admin' || entityType === 'facility' || isOwnPatient || isOwnTask ? record : undefined;
 }
