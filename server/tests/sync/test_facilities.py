@@ -4,6 +4,7 @@ from tests.sync.phone import (
     advance_referral,
     build_facility,
     build_patient,
+    format_offset,
 )
 
 
@@ -111,3 +112,17 @@ def test_renaming_a_facility_keeps_its_receivers_cursors(
     admin_phone.push_record("facility", held | {"name": "Ahero"})
 
     assert other_phone.pull_record("facility", staffed_facility.id)["name"] == "Ahero"
+
+
+def test_older_facility_edit_loses_and_gets_the_server_copy(admin_phone, facility):
+    payload = build_facility(id=str(facility.id), name="Older")
+
+    result = admin_phone.push_record("facility", payload, updated_at=format_offset(hours=-1))
+
+    assert result["record"]["name"] == facility.name
+
+
+def test_archiving_is_logged_as_a_status_change(admin_phone, facility, list_activity):
+    admin_phone.push_record("facility", build_facility(id=str(facility.id), archived=True))
+
+    assert list_activity() == [("facility", "status_changed", "archived")]

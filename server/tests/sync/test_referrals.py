@@ -150,3 +150,15 @@ def test_screening_of_another_patient_cannot_be_linked(factory, phone, chw, pati
     payload = build_referral(patient.id, facility.id, chw, screeningId=str(screening.id))
 
     assert phone.push_record("referral", payload)["fields"] == {"screeningId": "invalid_value"}
+
+
+def test_stale_copy_without_a_new_entry_gets_the_server_copy(phone, admin_phone, admin, referral):
+    admin_phone.push_record("referral", advance_referral(referral, admin, "received"))
+
+    assert phone.push_record("referral", referral)["record"]["status"] == "received"
+
+
+def test_task_cannot_link_a_referral_of_another_patient(factory, phone, chw, follow_up):
+    payload = follow_up | {"patientId": str(factory.create_patient(chw).id)}
+
+    assert phone.push_record("task", payload)["fields"] == {"referralId": "invalid_value"}

@@ -1,5 +1,9 @@
-import pytest
+from datetime import timedelta
 
+import pytest
+import time_machine
+
+from hodi.clock import get_now
 from hodi.organizations.models import Organization
 from tests.sync.phone import (
     advance_referral,
@@ -87,3 +91,17 @@ def test_resent_referral_keeps_its_merged_history(
     phone.push_record("referral", completed)
 
     assert phone.pull_records("referral")[0]["history"] == completed["history"]
+
+
+def test_claimed_performer_is_ignored_31_days_after_a_restore(
+    admin_phone, admin, chw, patient, mark_restored
+):
+    with time_machine.travel(get_now() - timedelta(days=31)):
+        screening = build_screening(
+            patient.id, performedBy=str(chw.id), performedAt=format_offset(hours=-1)
+        )
+        mark_restored()
+
+    admin_phone.push_record("screening", screening)
+
+    assert admin_phone.pull_records("screening")[0]["performedBy"] == str(admin.id)

@@ -109,3 +109,9 @@ def test_edit_newer_than_a_delete_brings_the_task_back(phone, admin_phone, task)
     phone.push_record("task", task | {"status": "done"})
 
     assert phone.pull_record("task", task["id"])["status"] == "done"
+
+
+def test_second_delete_succeeds(phone, admin_phone, task):
+    admin_phone.delete_record("task", task["id"])
+
+    assert phone.delete_record("task", task["id"])["status"] == 200
