@@ -25,7 +25,7 @@ describe('with no records', () => {
 
   test('an unfinished first sync shows its progress instead of the prompts', async () => {
     await renderApp({ prepare: (backend) => (backend.controls.fault = 'unreachable') });
-    expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+    expect(screen.getByText('Downloading your records')).toBeOnTheScreen();
     expect(screen.queryByText(/No tasks today|Register first patient/)).toBeNull();
   });
 });
@@ -68,7 +68,7 @@ describe('tasks', () => {
   test('Upcoming lists a later task', async () => {
     await renderApp({ records: { task: [buildTask({ dueDate: '2026-01-20' })] } });
     await press('Upcoming · 1');
-    expect(await screen.findByText('Due 20 January')).toBeOnTheScreen();
+    expect(await screen.findByText('20 Jan')).toBeOnTheScreen();
   });
 });
 

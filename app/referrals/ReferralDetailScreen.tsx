@@ -60,7 +60,14 @@ function StatusButtons({
 
   async function advanceStatus(): Promise<void> {
     const message = t(`referrals.${nextStatus}Message`);
-    if (await confirm({ title: label, message, confirmLabel: t('referrals.confirm') })) {
+    if (
+      await confirm({
+        title: label,
+        message,
+        confirmLabel: t('referrals.confirm'),
+        cancelLabel: t('common.notNow'),
+      })
+    ) {
       save({ status: nextStatus }, () => haptics.notifySuccess());
     }
   }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { IconButton } from '@/components/ui/IconButton';
@@ -24,7 +25,11 @@ export function PatientLinkRow({ patient }: { patient: Patient }): ReactElement 
       details={[describeSexAndAge(t, patient, today), area]}
       leading={<Avatar name={name} />}
       action={
-        phone && <IconButton icon="phone" label={t('patients.call')} onPress={() => callPhone(phone)} />
+        phone && (
+          <View className="pr-2">
+            <IconButton icon="phone" label={t('patients.call')} onPress={() => callPhone(phone)} />
+          </View>
+        )
       }
       onPress={() => navigation.navigate('PatientDetail', { patientId: id })}
     />

@@ -67,16 +67,19 @@ export function FigureTiles({ totals, previousTotals }: FigureTilesProps): React
     previousValue: previousTotals[name],
     formatValue: formatNumber,
   });
+  const patientTile = getCountProps('patientsRegistered');
+  const screeningTile = getCountProps('screeningsDone');
+  const referralTile = getCountProps('referralsOpened');
 
   return (
     <View className="gap-2">
       <View className="flex-row gap-2">
-        <FigureTile {...getCountProps('patientsRegistered')} />
-        <FigureTile {...getCountProps('screeningsDone')} />
+        <FigureTile {...patientTile} />
+        <FigureTile {...screeningTile} />
       </View>
       <View className="flex-row gap-2">
         <FigureTile
-          {...getCountProps('referralsOpened')}
+          {...referralTile}
           details={
             referralsOpened > 0 && [
               t('progress.referralCompletion', {

@@ -49,12 +49,16 @@ export function ReferralRow({ referral, patientName, isIncoming, onPress }: Refe
       title={patientName}
       details={[facilityName, day]}
       leading={<Avatar name={patientName} />}
+      trailing={false}
       onPress={openReferral}
     >
       <View className="mt-1.5 flex-row flex-wrap gap-1.5">
         {isOpen && <UrgencyChip urgency={referral.urgency} />}
-        <ReferralStatusChip status={referral.status} />
-        {isIncoming && <IncomingChip />}
+        {isIncoming && referral.status === 'open' ? (
+          <IncomingChip />
+        ) : (
+          <ReferralStatusChip status={referral.status} />
+        )}
       </View>
     </ListRow>
   );

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
@@ -10,7 +9,6 @@ import type { ReferralSlip } from '@/lib/referrals/slip';
 import { UrgencyChip } from './ReferralChips';
 
 export function SlipCard({ slip }: { slip: ReferralSlip }): ReactElement {
-  const { t } = useTranslation();
   return (
     <Card className="gap-3">
       <View className="flex-row flex-wrap items-center justify-between gap-2">

@@ -48,7 +48,7 @@ function DayProgress({ overdue, dueToday, doneTodayCount }: DayPlan): ReactEleme
       <View className="grow basis-28">
         <ProgressBar fraction={doneTodayCount / totalCount} label={label} />
       </View>
-      <Text variant="label" aria-hidden className="max-w-full">
+      <Text variant="label" className="max-w-full">
         {label}
       </Text>
     </View>

@@ -20,7 +20,7 @@ defineScene('referral list and detail', 'chw', async ({ phone, page, t, capture 
   await capture('referral-detail', { height: 1150 });
   await phone.getButton(t('referrals.markReceived')).click();
   await capture('referral-confirm');
-  await phone.getButton(t('common.cancel')).click();
+  await phone.getButton(t('common.notNow')).click();
   await phone.getButton(t('referrals.cancel')).click();
   await phone.getButton(t('referrals.cancel')).click();
   await capture('referral-cancel');

@@ -1,6 +1,5 @@
 /** The content of a referral slip, shared by its screen and its printed page. */
 import type { CalendarDate } from '@/lib/dates';
-import { describeFacility } from '@/lib/facilities/labels';
 import { joinDetails, type Formatter } from '@/lib/i18n/format';
 import { describePatient, getFullName } from '@/lib/patients/labels';
 import { formatPhone } from '@/lib/patients/phone';
@@ -41,7 +40,7 @@ export interface SlipContext {
   templates: ScreeningTemplate[];
 }
 
-/** Omits the signs answered "No" and the CHW's free-text notes, so that the slip fits one page. */
+/** Omits signs answered "No" or listed as red flags, and free-text notes, so that the slip fits one page. */
 function summarizeAnswers(
   { t, formatter, templates }: SlipContext,
   screening: Screening,
@@ -50,6 +49,7 @@ function summarizeAnswers(
   const fields = findTemplate(templates, screening.templateId, screening.templateVersion)?.fields ?? [];
   const entries = fields
     .filter((field) => field.type !== 'text' && screening.values[field.key] !== false)
+    .filter((field) => !screening.redFlags.includes(field.key))
     .flatMap((field) => {
       const value = formatFieldValue({ t, formatNumber }, field, screening.values);
       return value === undefined ? [] : [{ label: getFieldLabel(t, field), value }];
@@ -73,7 +73,7 @@ export function buildReferralSlip(detail: ReferralDetail, context: SlipContext):
   const entries = [
     {
       label: t('referrals.facility'),
-      value: facility ? `${facility.name}\n${describeFacility(t, facility)}` : '',
+      value: facility ? joinDetails(facility.name, facility.area) : '',
     },
     { label: t('referrals.reason'), value: referral.reason },
     { label: t('referrals.slip.referredBy'), value: referrerName },

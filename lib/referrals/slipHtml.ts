@@ -21,19 +21,25 @@ const STYLE = `
   .urgent { color: ${COLORS.warning}; }
   .emergency, .red-flags { color: ${COLORS.danger}; }
   .red-flags, .notes { padding: 7pt 10pt; border: 1.5pt solid; border-radius: 6pt; }
+  .red-flags { font-weight: 600; }
   .notes { height: 70pt; border: 0.75pt solid ${COLORS['text-muted']}; break-inside: avoid; }
   dl { margin: 0; }
   dl div { display: flex; gap: 8pt; padding: 3pt 0; border-bottom: 0.5pt solid #ccc; break-inside: avoid; }
   dt { flex: 0 0 22%; color: ${COLORS['text-muted']}; }
-  dd { margin: 0; font-weight: 600; white-space: pre-line; }
+  dd { margin: 0; font-weight: 600; }
   .answers dl { columns: 2; column-gap: 20pt; }
   .answers dt { flex: 1; }
   .answers dd { max-width: 50%; text-align: right; }
 `;
 
+/** Line breaks in a reason could push the slip onto a second page. */
+function joinLines(text: string): string {
+  return text.replace(/\s*\n\s*/g, ' · ');
+}
+
 function renderEntries(entries: SlipEntry[]): string {
   const rows = entries.map(
-    ({ label, value }) => `<div><dt>${escapeHtml(label)}</dt><dd>${escapeHtml(value)}</dd></div>`,
+    ({ label, value }) => `<div><dt>${escapeHtml(label)}</dt><dd>${escapeHtml(joinLines(value))}</dd></div>`,
   );
   return `<dl>${rows.join('')}</dl>`;
 }
