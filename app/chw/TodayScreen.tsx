@@ -14,6 +14,7 @@ import { TabScreen } from '@/components/ui/TabScreen';
 import { useHasNoPatients } from '@/hooks/patients';
 import { useSyncStatus } from '@/hooks/sync';
 import { useDayPlan } from '@/hooks/tasks';
+import { countDueTasks } from '@/lib/tasks/queries';
 
 export function TodayScreen(): ReactElement {
   const { t } = useTranslation();
@@ -21,17 +22,22 @@ export function TodayScreen(): ReactElement {
   const planQuery = useDayPlan();
   const hasNoPatients = useHasNoPatients();
   const { isLoaded, firstSync } = useSyncStatus();
+  const isDownloaded = isLoaded && firstSync === null;
+  // The empty state has its own add button.
+  const isEmpty = isDownloaded && planQuery.data !== undefined && countDueTasks(planQuery.data) === 0;
   const openRegistration = (): void => navigation.navigate('PatientForm');
 
   return (
     <TabScreen
       floatingButton={
-        <FloatingButton
-          icon="plus"
-          label={t('tasks.new')}
-          isIconOnly
-          onPress={() => navigation.navigate('TaskForm')}
-        />
+        !isEmpty && (
+          <FloatingButton
+            icon="plus"
+            label={t('tasks.new')}
+            isIconOnly
+            onPress={() => navigation.navigate('TaskForm')}
+          />
+        )
       }
     >
       <GreetingCard plan={planQuery.data} />
@@ -51,7 +57,7 @@ export function TodayScreen(): ReactElement {
           },
         ]}
       />
-      {hasNoPatients && isLoaded && firstSync === null && (
+      {hasNoPatients && isDownloaded && (
         <Banner
           tone="primary"
           icon="user-plus"

@@ -134,6 +134,31 @@ describe('the referral form', () => {
   });
 });
 
+describe('referring from a screening', () => {
+  async function openFormFromScreening(records: RecordLists) {
+    const app = await renderApp({ records: { patient: [patient], screening: [screening], ...records } });
+    await press(/^Amina Okoro/);
+    await press(/^General adult/);
+    await press('Create referral');
+    return app;
+  }
+
+  test('takes the urgency and the reason from the red flags', async () => {
+    const { backend } = await openFormFromScreening({ facility: [facility] });
+    await screen.findByLabelText('Reason');
+    await press('Create referral');
+    await advanceTime(1500);
+    expect(backend.listRecords('referral')).toMatchObject([
+      { screeningId: screening.id, urgency: 'urgent', reason: 'Very high blood pressure\n170/96 mmHg' },
+    ]);
+  });
+
+  test('with no facility says that the screening is saved', async () => {
+    await openFormFromScreening({});
+    expect(await screen.findByText('The screening is saved.')).toBeOnTheScreen();
+  });
+});
+
 describe('a referral', () => {
   test.each([
     ['open', ['Mark received', 'Cancel referral']],

@@ -28,7 +28,7 @@ async function openTaskList() {
 describe('the task form', () => {
   test('saves the type, title, patient, date and notes', async () => {
     const app = await renderApp({ records: { patient: [patient] } });
-    await press('New task');
+    await press('Add task');
     await press('Follow-up', 'radio');
     await typeText('Title', ' Check cough ');
     await press(/^Patient,/);
@@ -56,7 +56,7 @@ describe('the task form', () => {
 
   test('a task of type Other needs a title', async () => {
     await renderApp();
-    await press('New task');
+    await press('Add task');
     await press('Other', 'radio');
     await press('Save');
     expect(await screen.findByText('Fill this in.')).toBeOnTheScreen();
@@ -64,7 +64,7 @@ describe('the task form', () => {
 
   test('going back with typed text asks first', async () => {
     await renderApp();
-    await press('New task');
+    await press('Add task');
     await typeText('Title', 'Check cough');
     await press('Back');
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();

@@ -10,7 +10,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { useFormat } from '@/hooks/format';
 import { joinDetails } from '@/lib/i18n/format';
-import type { DayPlan, TaskGroup } from '@/lib/tasks/queries';
+import { countDueTasks, type DayPlan, type TaskGroup } from '@/lib/tasks/queries';
 
 import { DueTaskRow } from './DueTaskRow';
 
@@ -24,7 +24,7 @@ export function DayTasks({ plan }: { plan: DayPlan }): ReactElement {
     <>
       <TaskGroupSection title={t('tasks.overdue')} group={overdue} />
       <TaskGroupSection title={t('common.today')} group={dueToday} />
-      {overdue.totalCount + dueToday.totalCount === 0 && (
+      {countDueTasks(plan) === 0 && (
         <FirstSyncGate>
           <EmptyState
             icon={hasDoneTasks ? 'check-circle' : 'sun'}

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/account';
 import { useFormat } from '@/hooks/format';
 import { useToday } from '@/hooks/today';
-import type { DayPlan } from '@/lib/tasks/queries';
+import { countDueTasks, type DayPlan } from '@/lib/tasks/queries';
 
 export function GreetingCard({ plan }: { plan: DayPlan | undefined }): ReactElement {
   const { t } = useTranslation();
@@ -29,7 +29,7 @@ export function GreetingCard({ plan }: { plan: DayPlan | undefined }): ReactElem
         </View>
         <Logo size={44} />
       </View>
-      {plan && <DayProgress {...plan} />}
+      {plan && <DayProgress plan={plan} />}
       <View className="flex-row">
         <SyncChip />
       </View>
@@ -37,10 +37,11 @@ export function GreetingCard({ plan }: { plan: DayPlan | undefined }): ReactElem
   );
 }
 
-function DayProgress({ overdue, dueToday, doneTodayCount }: DayPlan): ReactElement | null {
+function DayProgress({ plan }: { plan: DayPlan }): ReactElement | null {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
-  const totalCount = doneTodayCount + overdue.totalCount + dueToday.totalCount;
+  const { doneTodayCount } = plan;
+  const totalCount = doneTodayCount + countDueTasks(plan);
   if (totalCount === 0) return null;
   const label = t('today.progress', { part: formatNumber(doneTodayCount), total: formatNumber(totalCount) });
   return (

@@ -21,13 +21,12 @@ const STYLE = `
   .urgent { color: ${COLORS.warning}; }
   .emergency, .red-flags { color: ${COLORS.danger}; }
   .red-flags, .notes { padding: 7pt 10pt; border: 1.5pt solid; border-radius: 6pt; }
-  .red-flags { font-weight: 600; }
-  .notes { height: 70pt; border: 0.75pt solid ${COLORS['text-muted']}; break-inside: avoid; }
+  .notes { height: 54pt; border: 0.75pt solid ${COLORS['text-muted']}; break-inside: avoid; }
   dl { margin: 0; }
-  dl div { display: flex; gap: 8pt; padding: 3pt 0; border-bottom: 0.5pt solid #ccc; break-inside: avoid; }
+  dl div { display: flex; gap: 8pt; padding: 2pt 0; border-bottom: 0.5pt solid #ccc; break-inside: avoid; }
   dt { flex: 0 0 22%; color: ${COLORS['text-muted']}; }
   dd { margin: 0; font-weight: 600; }
-  .answers dl { columns: 2; column-gap: 20pt; }
+  .answers dl { font-size: 9pt; columns: 2; column-gap: 20pt; }
   .answers dt { flex: 1; }
   .answers dd { max-width: 50%; text-align: right; }
 `;

@@ -75,6 +75,10 @@ export async function readDayPlan(reader: Reader, assigneeId: string, today: Cal
   };
 }
 
+export function countDueTasks({ overdue, dueToday }: DayPlan): number {
+  return overdue.totalCount + dueToday.totalCount;
+}
+
 function buildViewCondition({ view, today }: TaskFilter): SQL | undefined {
   switch (view) {
     case 'due':
