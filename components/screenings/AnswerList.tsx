@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useLocalizer } from '@/hooks/screenings';
+import { isUnitField } from '@/lib/screenings/fieldInput';
 import { isRedFlag } from '@/lib/screenings/findings';
 import type { Indicators } from '@/lib/screenings/indicators';
 import { formatFieldValue, getFieldLabel } from '@/lib/screenings/labels';
@@ -25,12 +26,12 @@ export function AnswerList({ template, values, findings, indicators }: AnswerLis
   const localizer = useLocalizer();
   const { t } = localizer;
   const flaggedKeys = findings.filter(isRedFlag).flatMap((finding) => finding.fieldKeys);
-  // A unit is shown with its value.
-  const unitKeys = template.fields.map((field) => field.unitField);
 
   return template.steps.map((stepId) => {
     const stepFields = template.fields.filter((field) => field.step === stepId);
-    const answeredFields = stepFields.filter((field) => field.key in values && !unitKeys.includes(field.key));
+    const answeredFields = stepFields.filter(
+      (field) => field.key in values && !isUnitField(template, field.key),
+    );
     if (answeredFields.length === 0) return null;
     return (
       <Section key={stepId} title={t(`screenings.steps.${stepId}`)}>

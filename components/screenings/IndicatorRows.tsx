@@ -18,9 +18,10 @@ import type { TemplateField } from '@/lib/screenings/types';
 type IndicatorName = NonNullable<TemplateField['indicators']>[number];
 type IndicatorClass = RangeClass | MuacClass;
 
-/** Red is left to the red flag under the row. */
+/** Green, yellow and red, as on a MUAC tape. */
 function getTone(indicatorClass: IndicatorClass | null): Tone {
   if (indicatorClass === null) return 'neutral';
+  if (indicatorClass === 'severe' || indicatorClass === 'veryLow') return 'danger';
   return indicatorClass === 'normal' ? 'primary' : 'warning';
 }
 

@@ -37,7 +37,7 @@ interface ScreeningFieldProps {
   previous: PastValues | undefined;
   isMarkedOptional: boolean;
   blockedAttempt: BlockedAttempt | null;
-  onChange: (input: InputValue | undefined) => void;
+  onChange: (input: InputValue) => void;
 }
 
 export function ScreeningField(props: ScreeningFieldProps): ReactElement {
@@ -62,8 +62,6 @@ export function ScreeningField(props: ScreeningFieldProps): ReactElement {
     error: isErrorShown ? describeFieldError(localizer, error) : undefined,
   };
   const text = typeof input === 'string' ? input : '';
-  // Choosing the current answer again clears it, since an unanswered sign is not a "no".
-  const toggleAnswer = (answer: string | boolean) => onChange(answer === input ? undefined : answer);
 
   function describePreviousReading(): string | undefined {
     const value = previous && getNumberValue(previous.values, field.key);
@@ -83,7 +81,7 @@ export function ScreeningField(props: ScreeningFieldProps): ReactElement {
           ref={ref}
           value={typeof input === 'boolean' ? input : undefined}
           isFlagged={isFlagged}
-          onChange={toggleAnswer}
+          onChange={onChange}
         />
       );
     case 'choice': {
@@ -100,7 +98,7 @@ export function ScreeningField(props: ScreeningFieldProps): ReactElement {
           options={options}
           isStacked={options.some((option) => option.label.length > MAX_INLINE_OPTION_LENGTH)}
           value={text}
-          onChange={toggleAnswer}
+          onChange={onChange}
         />
       );
     }

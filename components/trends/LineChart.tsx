@@ -6,8 +6,11 @@ import { FONT_FAMILIES } from '@/components/ui/fonts';
 import { COLORS, type ColorName } from '@/lib/theme';
 
 const HEIGHT = 150;
-const MARGIN = { top: 22, right: 24, bottom: 32, left: 52 };
-const GUIDE_LABEL_WIDTH = 30;
+const MARGIN = { top: 22, right: 24, bottom: 32, left: 44 };
+const GUIDE_LABEL_GAP = 16;
+const TICK_CHARACTER_WIDTH = 7;
+/** The smallest y range as a share of the highest value, so that a small change does not look steep. */
+const MIN_RELATIVE_SPAN = 0.12;
 const FONT_SIZE = 12;
 
 export interface Point {
@@ -39,6 +42,26 @@ function createScale(domain: number[], rangeStart: number, rangeEnd: number): (v
   return (value) => rangeStart + (span === 0 ? 0.5 : (value - min) / span) * (rangeEnd - rangeStart);
 }
 
+/** Drawn twice: the outline keeps the text readable where it crosses a line. */
+function PointLabel({ text }: { text: string }): ReactElement {
+  const textProps = {
+    fontSize: FONT_SIZE,
+    fontFamily: FONT_FAMILIES.strong,
+    y: -9,
+    textAnchor: 'middle',
+  } as const;
+  return (
+    <>
+      <SvgText {...textProps} stroke={COLORS.surface} strokeWidth={4} strokeLinejoin="round">
+        {text}
+      </SvgText>
+      <SvgText {...textProps} fill={COLORS.text}>
+        {text}
+      </SvgText>
+    </>
+  );
+}
+
 /** Drawn directly in SVG, since the WHO curves need a numeric x axis. `label` is the text alternative. */
 export function LineChart({ lines, guides, ticks, label }: ChartData & { label: string }): ReactElement {
   const [width, setWidth] = useState(0);
@@ -48,11 +71,12 @@ export function LineChart({ lines, guides, ticks, label }: ChartData & { label: 
     guides.length > 0 ? MARGIN.left : MARGIN.right,
     width - MARGIN.right,
   );
-  const scaleY = createScale(
-    allPoints.map((point) => point.y),
-    HEIGHT - MARGIN.bottom,
-    MARGIN.top,
-  );
+  const yValues = allPoints.map((point) => point.y);
+  const highestFloor = Math.max(...yValues) * (1 - MIN_RELATIVE_SPAN);
+  const scaleY = createScale([...yValues, highestFloor], HEIGHT - MARGIN.bottom, MARGIN.top);
+  const tickWidth = (width - MARGIN.left - MARGIN.right) / Math.max(1, ticks.length - 1);
+  const isCrowded = ticks.some((tick) => tick.label.length * TICK_CHARACTER_WIDTH > tickWidth);
+  const shownTicks = ticks.filter((_, index) => !isCrowded || (ticks.length - 1 - index) % 2 === 0);
   const formatPoints = (points: Point[]) => points.map(({ x, y }) => `${scaleX(x)},${scaleY(y)}`).join(' ');
   const textProps = { fontSize: FONT_SIZE, fontFamily: FONT_FAMILIES.regular, fill: COLORS['text-muted'] };
 
@@ -66,22 +90,24 @@ export function LineChart({ lines, guides, ticks, label }: ChartData & { label: 
     >
       {width > 0 && (
         <Svg width={width} height={HEIGHT}>
-          {guides.map(({ label: guideLabel, color, points }) => {
-            const startY = scaleY(points[0]?.y ?? 0);
-            return (
-              <G key={guideLabel}>
-                <Polyline
-                  points={`${GUIDE_LABEL_WIDTH},${startY} ${formatPoints(points)}`}
-                  fill="none"
-                  stroke={COLORS[color]}
-                  strokeDasharray="4 4"
-                />
-                <SvgText {...textProps} x={0} y={startY + FONT_SIZE / 3}>
-                  {guideLabel}
-                </SvgText>
-              </G>
-            );
-          })}
+          {guides.map((guide) => (
+            <G key={guide.label}>
+              <Polyline
+                points={formatPoints(guide.points)}
+                fill="none"
+                stroke={COLORS[guide.color]}
+                strokeDasharray="4 4"
+              />
+              <SvgText
+                {...textProps}
+                x={MARGIN.left - GUIDE_LABEL_GAP}
+                y={scaleY(guide.points[0]?.y ?? 0) + FONT_SIZE / 3}
+                textAnchor="end"
+              >
+                {guide.label}
+              </SvgText>
+            </G>
+          ))}
           {lines.map((points, lineIndex) => (
             <G key={lineIndex}>
               <Polyline
@@ -93,20 +119,12 @@ export function LineChart({ lines, guides, ticks, label }: ChartData & { label: 
               {points.map((point, index) => (
                 <G key={index} transform={`translate(${scaleX(point.x)} ${scaleY(point.y)})`}>
                   <Circle r={5} fill={COLORS[point.color]} stroke={COLORS.surface} strokeWidth={2} />
-                  <SvgText
-                    {...textProps}
-                    fontFamily={FONT_FAMILIES.strong}
-                    fill={COLORS.text}
-                    y={-9}
-                    textAnchor="middle"
-                  >
-                    {point.label}
-                  </SvgText>
+                  {point.label ? <PointLabel text={point.label} /> : null}
                 </G>
               ))}
             </G>
           ))}
-          {ticks.map((tick) => (
+          {shownTicks.map((tick) => (
             <SvgText key={tick.x} {...textProps} x={scaleX(tick.x)} y={HEIGHT - 4} textAnchor="middle">
               {tick.label}
             </SvgText>

@@ -63,7 +63,14 @@ export function buildGrowthChart(readings: Reading[], sex: GrowthSex, format: Fo
   const tickInterval = Math.ceil((endMonth - startMonth) / MAX_TICK_COUNT);
   const tickCount = Math.floor((endMonth - startMonth) / tickInterval) + 1;
   return {
-    lines: [points],
+    // Visits can be days apart, so only the ends have room for a label.
+    lines: [
+      points.map((point, index) =>
+        index === 0 || index === points.length - 1
+          ? { ...point, label: format.formatNumber(point.y) }
+          : point,
+      ),
+    ],
     guides: WHO_CURVES.map(({ zScore, color }) => ({
       label: format.formatNumber(zScore),
       color,

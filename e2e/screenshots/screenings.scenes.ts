@@ -5,10 +5,10 @@ async function pickPatient(
   tileKey: 'today.screen' | 'today.find',
   name: string,
 ) {
-  await phone.goOffline();
   await phone.getButton(t(tileKey)).click();
   await page.getByRole('searchbox').fill(name);
   await page.getByRole('button', { name }).click();
+  await phone.goOffline();
 }
 
 async function answer({ page }: SceneContext, question: string, option: string) {

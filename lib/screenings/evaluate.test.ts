@@ -79,6 +79,10 @@ describe('glucose', () => {
     expect(evaluateAdult({ bloodGlucose: '40' }).errors.bloodGlucose).toEqual({ code: 'unitMissing' });
   });
 
+  test('a unit alone is not an answer', () => {
+    expect(evaluateAdult({ glucoseUnit: 'mg/dL' }).isEmpty).toBe(true);
+  });
+
   test('a value requires its timing', () => {
     const { errors } = evaluateAdult({ bloodGlucose: '5', glucoseUnit: 'mmol/L' });
     expect(errors).toEqual({ glucoseTiming: { code: 'required' } });
@@ -174,6 +178,14 @@ describe('age', () => {
     const infant = createScreenedPatient({ unit: 'years', yearCount: 0 });
     const inputs = { reportedAgeMonths: '8', fever: true };
     expect(getFindingLevels(CHILD_TEMPLATE, infant, inputs)).toEqual({ untestedFever: 'urgent' });
+  });
+
+  test.each([
+    [1, 'chestIndrawing'],
+    [2, null],
+  ])('at %i months the chest indrawing hint is %s', (ageMonths, expected) => {
+    const { visibleFields } = evaluateInputs(CHILD_TEMPLATE, createPatientAgedMonths(ageMonths), {});
+    expect(visibleFields.find((field) => field.key === 'chestIndrawing')?.hintKey).toBe(expected);
   });
 
   test('an age in whole years gives weight-for-height only', () => {

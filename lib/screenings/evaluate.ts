@@ -1,6 +1,6 @@
 import { getAgeRange, getAgeRangeFromMonths, isAgeBandUncertain, type AgeRange } from './ageRange';
 import { matchesCondition, type Facts } from './conditions';
-import { convertToInputUnit, parseFieldInput } from './fieldInput';
+import { convertToInputUnit, isUnitField, parseFieldInput } from './fieldInput';
 import { evaluateRules, isRedFlag } from './findings';
 import { computeIndicators, getNumberValue, type Indicators } from './indicators';
 import type {
@@ -66,8 +66,10 @@ export function evaluateScreening(context: ScreeningContext, inputs: ScreeningIn
   }
 
   for (const field of template.fields) {
-    if (!isFieldVisible(field, inputs, collectFacts())) continue;
-    visibleFields.push(field);
+    const knownFacts = collectFacts();
+    if (!isFieldVisible(field, inputs, knownFacts)) continue;
+    const hasHint = !field.hintWhen || matchesCondition(field.hintWhen, knownFacts);
+    visibleFields.push(hasHint ? field : { ...field, hintKey: null });
     const parsed = parseFieldInput(field, inputs[field.key], values);
     if (parsed && 'error' in parsed) errors[field.key] = parsed.error;
     else if (parsed) values[field.key] = parsed.value;
@@ -94,7 +96,7 @@ export function evaluateScreening(context: ScreeningContext, inputs: ScreeningIn
     requiredKeys,
     values,
     errors,
-    isEmpty: Object.keys(values).length === 0,
+    isEmpty: Object.keys(values).every((key) => isUnitField(template, key)),
     indicators,
     findings,
     redFlags: redFlags.map((redFlag) => redFlag.id),

@@ -1,6 +1,13 @@
 /** Converts between a field's typed input and its stored value. */
 import { parseDecimal, roundHalfUp } from './numbers';
-import type { FieldError, InputValue, ScreeningValues, StoredValue, TemplateField } from './types';
+import type {
+  FieldError,
+  InputValue,
+  ScreeningTemplate,
+  ScreeningValues,
+  StoredValue,
+  TemplateField,
+} from './types';
 
 export type ParsedInput = { value: StoredValue } | { error: FieldError };
 
@@ -11,6 +18,11 @@ const CONVERTED_DECIMAL_COUNT = 3;
 export function getInputUnit(field: TemplateField, values: ScreeningValues): string | undefined {
   const unit = field.unitField ? values[field.unitField] : field.unit;
   return typeof unit === 'string' ? unit : undefined;
+}
+
+/** Whether `key` only holds the unit of another field. */
+export function isUnitField(template: ScreeningTemplate, key: string): boolean {
+  return template.fields.some((field) => field.unitField === key);
 }
 
 function getUnitDivisor(field: TemplateField, values: ScreeningValues): number {

@@ -42,6 +42,7 @@ class TemplateField(TemplateModel):
     key: str
     label_key: str
     hint_key: str | None = None
+    hint_when: Condition | None = None
     type: Literal["number", "choice", "yes_no", "text"]
     step: StepId
     row: str | None = Field(None, description="Adjacent fields with the same row share a line.")

@@ -39,7 +39,8 @@ def test_unknown_version_is_not_found():
 def test_visibility_reads_only_earlier_fields(template):
     known_facts = set(PATIENT_FACTS)
     for field in template.fields:
-        assert collect_facts(field.visible_when) <= known_facts, field.key
+        facts = collect_facts(field.visible_when) | collect_facts(field.hint_when)
+        assert facts <= known_facts, field.key
         known_facts.add(field.key)
 
 
