@@ -35,7 +35,7 @@ test('registering a patient from Today takes 6 taps, counting the keyboard’s N
 });
 
 test('a phone number typed with separators reaches the server as digits', async ({ chw, openPhone }) => {
-  await pushRecords(chw, { patient: [buildPatient({ version: 0 })] });
+  await pushRecords(chw, { patient: [buildPatient({ assignedChwId: chw.userId, version: 0 })] });
   const phone = await openPhone();
   await phone.signIn(chw);
   await phone.openTab(phone.t('navigation.patients'));
@@ -50,16 +50,16 @@ test('a phone number typed with separators reaches the server as digits', async 
 
 test('scrolling the list reaches patients beyond the first page', async ({ chw, openPhone }) => {
   const patients = Array.from({ length: 120 }, (_, index) =>
-    buildPatient({ familyName: `Okoro ${100 + index}`, version: 0 }),
+    buildPatient({ familyName: `Okoro ${100 + index}`, assignedChwId: chw.userId, version: 0 }),
   );
   await pushRecords(chw, { patient: patients });
   const phone = await openPhone();
   await phone.signIn(chw);
   await phone.openTab(phone.t('navigation.patients'));
-  await phone.getText('Amina Okoro 100').hover();
+  await phone.page.getByRole('button', { name: 'Amina Okoro 100' }).hover();
 
   await expect(async () => {
     await phone.page.mouse.wheel(0, 4000);
-    expect(await phone.getText('Amina Okoro 219').isVisible()).toBe(true);
+    expect(await phone.page.getByRole('button', { name: 'Amina Okoro 219' }).isVisible()).toBe(true);
   }).toPass();
 });

@@ -10,12 +10,19 @@ import type { Patient } from '@/lib/records';
 
 import { useAccount } from './account';
 import { useLocalQuery } from './localData';
+import { useLocalSnapshot } from './localSnapshot';
 import { useToday } from './today';
 
 const DUPLICATE_CHECK_DELAY_MS = 300;
 
 export function useAreas(): string[] {
   return useLocalQuery(['patients', 'areas'], listAreas).data ?? [];
+}
+
+export function useEditedPatient(patientId: string): UseQueryResult<Patient | null> {
+  return useLocalSnapshot(['patients', 'edited', patientId], (database) =>
+    readRecord(database, 'patient', patientId),
+  );
 }
 
 export interface RegistrationOptions {
@@ -30,7 +37,7 @@ export function useRegistrationValues({
   assignedChwId,
 }: RegistrationOptions): UseQueryResult<PatientFormValues> {
   const { user } = useAccount();
-  return useLocalQuery(['patients', 'registration', relativeId, assignedChwId], async (database) => {
+  return useLocalSnapshot(['patients', 'registration', relativeId, assignedChwId], async (database) => {
     const relative = relativeId ? await readRecord(database, 'patient', relativeId) : null;
     return {
       ...EMPTY_FORM_VALUES,

@@ -10,8 +10,7 @@ import { StackScreen } from '@/components/ui/StackScreen';
 import { useToast } from '@/components/ui/Toast';
 import { useIsAdmin } from '@/hooks/account';
 import { useLocalWrite } from '@/hooks/localData';
-import { useRegistrationValues } from '@/hooks/patientForm';
-import { usePatient } from '@/hooks/patients';
+import { useEditedPatient, useRegistrationValues } from '@/hooks/patientForm';
 import { useServices } from '@/hooks/services';
 import { useToday } from '@/hooks/today';
 import { registerPatient, updatePatient } from '@/lib/patients/commands';
@@ -31,11 +30,7 @@ export function PatientFormScreen(props: Props): ReactElement {
 function RegistrationScreen(props: Props): ReactElement {
   const { t } = useTranslation();
   const query = useRegistrationValues(props.route.params ?? {});
-  // The form keeps the values that it opens with, so it waits for a cached result to be read again.
-  const [defaultValues, setDefaultValues] = useState<PatientFormValues>();
-  if (!defaultValues && query.data && !query.isFetching) setDefaultValues(query.data);
-
-  if (defaultValues) return <RegistrationForm {...props} defaultValues={defaultValues} />;
+  if (query.data) return <RegistrationForm {...props} defaultValues={query.data} />;
   return (
     <StackScreen title={t('patients.registerTitle')}>
       <QueryFallback query={query} />
@@ -84,8 +79,8 @@ function RegistrationForm({
 
 function EditScreen({ patientId, navigation }: Props & { patientId: string }): ReactElement {
   const { t } = useTranslation();
-  const query = usePatient(patientId);
-  if (query.data) return <EditForm patient={query.data} onSaved={navigation.goBack} />;
+  const query = useEditedPatient(patientId);
+  if (query.data) return <EditForm original={query.data} onSaved={navigation.goBack} />;
   return (
     <StackScreen title={t('patients.editTitle')}>
       <QueryView query={query}>{() => null}</QueryView>
@@ -93,11 +88,10 @@ function EditScreen({ patientId, navigation }: Props & { patientId: string }): R
   );
 }
 
-function EditForm({ patient, onSaved }: { patient: Patient; onSaved: () => void }): ReactElement {
+function EditForm({ original, onSaved }: { original: Patient; onSaved: () => void }): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
-  // A sync or midnight can pass while the form is open; the edit is relative to what the user saw.
-  const [original] = useState(patient);
+  // Midnight can pass while the form is open; the age is relative to the date that the user saw.
   const [openedOn] = useState(useToday());
   const { save, isSaving } = useLocalWrite((workspace, details: PatientDetails) =>
     updatePatient(workspace, original, details),

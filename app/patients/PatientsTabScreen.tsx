@@ -14,7 +14,7 @@ export function PatientsTabScreen(): ReactElement {
   return (
     <TabScreen
       title={t('navigation.patients')}
-      action={<SyncChip />}
+      action={<SyncChip isShort />}
       isScrollable={false}
       floatingButton={<RegisterButton onPress={openRegistration} />}
     >

@@ -71,7 +71,7 @@ describe('the list', () => {
 
   it('shows progress instead while the first sync is unfinished', async () => {
     await openList({}, (backend) => (backend.controls.fault = 'unreachable'));
-    expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Downloading your records')).toBeOnTheScreen();
     expect(screen.queryByText('Register first patient')).toBeNull();
   });
 
@@ -335,6 +335,13 @@ describe('an admin', () => {
     await openAdminList({ records: { patient: [patient] } });
     await press(/Amina Okoro/);
     expect(await screen.findByText('Grace Wanjiru')).toBeOnTheScreen();
+  });
+
+  it('can start to reassign one patient', async () => {
+    await openAdminList({ records: { patient: [patient] }, prepare: (backend) => backend.createUser() });
+    await press(/Amina Okoro/);
+    await chooseAction('Reassign');
+    expect(await screen.findByRole('heading', { name: 'Reassign patients' })).toBeOnTheScreen();
   });
 
   it('deletes a patient who has no records', async () => {

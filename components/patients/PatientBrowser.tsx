@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 
 import { FirstSyncGate } from '@/components/sync/FirstSyncGate';
@@ -38,7 +38,7 @@ export function PatientBrowser(props: PatientBrowserProps): ReactElement {
   const { assignedChwId, onRegister } = props;
   if (!useHasNoPatients(assignedChwId)) return <SearchableList {...props} />;
   return (
-    <View className="flex-1 justify-center p-4">
+    <ScrollView contentContainerClassName="grow justify-center p-4">
       <FirstSyncGate>
         <EmptyState
           icon="users"
@@ -49,7 +49,7 @@ export function PatientBrowser(props: PatientBrowserProps): ReactElement {
           }
         />
       </FirstSyncGate>
-    </View>
+    </ScrollView>
   );
 }
 

@@ -49,23 +49,13 @@ export function PatientMenu({ patient, onEdit }: PatientMenuProps): ReactElement
     });
   }
 
-  function renderAction(
-    icon: IconName,
-    title: string,
-    onPress: () => void,
-    isDestructive = false,
-  ): ReactElement {
-    return (
-      <ListRow
-        title={title}
-        titleColor={isDestructive ? 'danger' : undefined}
-        leading={<IconCircle name={icon} tone={isDestructive ? 'danger' : 'primary'} />}
-        onPress={() => {
-          setOpenSheet(null);
-          onPress();
-        }}
-      />
-    );
+  function openReassignment(): void {
+    navigation.navigate('ReassignPatients', { userId: patient.assignedChwId, patientIds: [patient.id] });
+  }
+
+  function closeMenuAndRun(action: () => void): void {
+    setOpenSheet(null);
+    action();
   }
 
   return (
@@ -78,17 +68,30 @@ export function PatientMenu({ patient, onEdit }: PatientMenuProps): ReactElement
       />
       <Sheet isOpen={openSheet === 'menu'} title={name} onClose={() => setOpenSheet(null)}>
         <ListCard>
-          {renderAction('edit-2', t('patients.editTitle'), onEdit)}
-          {isAdmin &&
-            renderAction('repeat', t('patients.reassign'), () =>
-              navigation.navigate('ReassignPatients', {
-                userId: patient.assignedChwId,
-                patientIds: [patient.id],
-              }),
-            )}
-          {patient.active &&
-            renderAction('user-x', t('patients.deactivate'), () => setOpenSheet('deactivate'), true)}
-          {isAdmin && !hasRecords && renderAction('trash-2', t('common.delete'), confirmDeletion, true)}
+          <MenuRow icon="edit-2" title={t('patients.editTitle')} onPress={() => closeMenuAndRun(onEdit)} />
+          {isAdmin && (
+            <MenuRow
+              icon="repeat"
+              title={t('patients.reassign')}
+              onPress={() => closeMenuAndRun(openReassignment)}
+            />
+          )}
+          {patient.active && (
+            <MenuRow
+              icon="user-x"
+              title={t('patients.deactivate')}
+              isDestructive
+              onPress={() => setOpenSheet('deactivate')}
+            />
+          )}
+          {isAdmin && !hasRecords && (
+            <MenuRow
+              icon="trash-2"
+              title={t('common.delete')}
+              isDestructive
+              onPress={() => closeMenuAndRun(confirmDeletion)}
+            />
+          )}
           {isAdmin && hasRecords && (
             <ListRow
               title={t('common.delete')}
@@ -101,5 +104,23 @@ export function PatientMenu({ patient, onEdit }: PatientMenuProps): ReactElement
       </Sheet>
       {openSheet === 'deactivate' && <DeactivateSheet patient={patient} onClose={() => setOpenSheet(null)} />}
     </>
+  );
+}
+
+interface MenuRowProps {
+  icon: IconName;
+  title: string;
+  isDestructive?: boolean;
+  onPress: () => void;
+}
+
+function MenuRow({ icon, title, isDestructive, onPress }: MenuRowProps): ReactElement {
+  return (
+    <ListRow
+      title={title}
+      titleColor={isDestructive ? 'danger' : undefined}
+      leading={<IconCircle name={icon} tone={isDestructive ? 'danger' : 'primary'} />}
+      onPress={onPress}
+    />
   );
 }

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { FloatingButton } from '@/components/ui/FloatingButton';
 import { useHasNoPatients } from '@/hooks/patients';
+import { useSyncStatus } from '@/hooks/sync';
 
-/** Hidden while the list is empty, because the empty state has its own button. */
+/** Hidden while the empty state shows, which has its own button. */
 export function RegisterButton({
   assignedChwId,
   onPress,
@@ -13,6 +14,7 @@ export function RegisterButton({
   onPress: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  if (useHasNoPatients(assignedChwId)) return null;
+  const { firstSync } = useSyncStatus();
+  if (useHasNoPatients(assignedChwId) && firstSync === null) return null;
   return <FloatingButton icon="user-plus" label={t('patients.register')} onPress={onPress} />;
 }
