@@ -7,7 +7,6 @@ import { LockGate } from '@/components/lock/LockGate';
 import { AccountContext } from '@/hooks/account';
 import { LOCAL_QUERY_KEY } from '@/hooks/localData';
 import { useProfileSync } from '@/hooks/profile';
-import { REMOTE_QUERY_KEY } from '@/hooks/remoteData';
 import { useServices } from '@/hooks/services';
 import { UserSessionContext } from '@/hooks/session';
 import { useSyncTriggers } from '@/hooks/syncTriggers';
@@ -51,10 +50,7 @@ export function SignedInRoot({ account, mutex }: SignedInRootProps): ReactNode {
         { id, role },
         {
           isOnline: () => onlineManager.isOnline(),
-          onDataChanged() {
-            void queryClient.invalidateQueries({ queryKey: LOCAL_QUERY_KEY });
-            void queryClient.invalidateQueries({ queryKey: REMOTE_QUERY_KEY }, { cancelRefetch: false });
-          },
+          onDataChanged: () => void queryClient.invalidateQueries({ queryKey: LOCAL_QUERY_KEY }),
           onUserChanged: (user) => dispatch(updateUser(user)),
           onSessionEnded: (reason) => dispatch(endSession({ userId: id, reason })),
         },

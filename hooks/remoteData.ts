@@ -1,8 +1,10 @@
 import {
+  useInfiniteQuery,
   useMutation,
   useQuery,
   useQueryClient,
   type QueryKey,
+  type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -11,7 +13,7 @@ import type { ApiClient } from '@/lib/api/client';
 
 import { useUserSession } from './session';
 
-/** The prefix of every query on the API. A live update, a sync or an API write invalidates them all. */
+/** The prefix of every query on the API. A sync or an API write invalidates them all. */
 export const REMOTE_QUERY_KEY = ['remote'];
 
 /** Pauses while offline; `QueryView` then shows "Needs connection". */
@@ -21,6 +23,26 @@ export function useRemoteQuery<Data>(
 ): UseQueryResult<Data> {
   const { api } = useUserSession();
   return useQuery({ queryKey: [...REMOTE_QUERY_KEY, ...key], queryFn: () => request(api) });
+}
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+/** A keyset-paged route as one array. */
+export function useRemoteList<Item>(
+  key: QueryKey,
+  requestPage: (api: ApiClient, cursor: string | undefined) => Promise<Page<Item>>,
+): UseInfiniteQueryResult<Item[]> {
+  const { api } = useUserSession();
+  return useInfiniteQuery({
+    queryKey: [...REMOTE_QUERY_KEY, ...key],
+    queryFn: ({ pageParam }) => requestPage(api, pageParam),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    select: (data) => data.pages.flatMap((page) => page.items),
+  });
 }
 
 /** Fails at once while offline, so that nothing runs later without the user knowing. */

@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { useThrottledCallback } from 'use-debounce';
 
 import type { LiveConnection } from '@/lib/services/services';
 
@@ -9,12 +10,19 @@ import { REMOTE_QUERY_KEY } from './remoteData';
 import { useServices } from './services';
 import { useUserSession } from './session';
 
+/** In a large organization a live update arrives every second, and the dashboard is a costly query. */
+const REMOTE_REFRESH_INTERVAL_MS = 5_000;
+
 /** While the app is open: syncs now, on the engine's timers, on reconnecting and on a live update. */
 export function useSyncTriggers(): void {
   const { server } = useServices();
   const { syncEngine, getAccessToken } = useUserSession();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
+  const refreshRemoteQueries = useThrottledCallback(
+    () => void queryClient.invalidateQueries({ queryKey: REMOTE_QUERY_KEY }, { cancelRefetch: false }),
+    REMOTE_REFRESH_INTERVAL_MS,
+  );
 
   useEffect(() => {
     syncEngine.start();
@@ -33,17 +41,13 @@ export function useSyncTriggers(): void {
     let connection: LiveConnection | undefined;
     let previousPhase = syncEngine.getStatus().phase;
 
-    function handleChange(): void {
-      syncEngine.requestSync();
-      void queryClient.invalidateQueries({ queryKey: REMOTE_QUERY_KEY }, { cancelRefetch: false });
-    }
-
     // Connecting after a successful sync means that the access token is fresh.
     const unsubscribe = syncEngine.subscribe(() => {
       const { phase } = syncEngine.getStatus();
       if (previousPhase === 'syncing' && phase === 'idle') {
-        connection ??= server.connectLive(getAccessToken, handleChange);
+        connection ??= server.connectLive(getAccessToken, syncEngine.requestSync);
         connection.resume();
+        refreshRemoteQueries();
       }
       previousPhase = phase;
     });
@@ -51,5 +55,5 @@ export function useSyncTriggers(): void {
       unsubscribe();
       connection?.close();
     };
-  }, [server, syncEngine, getAccessToken, queryClient, isOnline]);
+  }, [server, syncEngine, getAccessToken, refreshRemoteQueries, isOnline]);
 }

@@ -1,5 +1,13 @@
 import { combineReducers, configureStore, type EnhancedStore } from '@reduxjs/toolkit';
-import { PERSIST, persistReducer, persistStore, REGISTER, REHYDRATE, type Persistor } from 'redux-persist';
+import {
+  FLUSH,
+  PERSIST,
+  persistReducer,
+  persistStore,
+  REGISTER,
+  REHYDRATE,
+  type Persistor,
+} from 'redux-persist';
 
 import type { SecureStorage } from '@/lib/services/secureStorage';
 
@@ -17,7 +25,7 @@ export function createStore(storage: SecureStorage): { store: AppStore; persisto
     // start with an empty state on a slow phone, and then overwrite the stored one.
     reducer: persistReducer({ key: 'state', keyPrefix: 'hodi.', storage, timeout: 0 }, rootReducer),
     middleware: (getDefaultMiddleware) =>
-      getDefaultMiddleware({ serializableCheck: { ignoredActions: [PERSIST, REGISTER, REHYDRATE] } }),
+      getDefaultMiddleware({ serializableCheck: { ignoredActions: [FLUSH, PERSIST, REGISTER, REHYDRATE] } }),
   });
   return { store, persistor: persistStore(store) };
 }

@@ -1,10 +1,10 @@
 import type { SecureStorage } from '@/lib/services/secureStorage';
 
 export function createMemoryStorage(): SecureStorage {
-  const values = new Map<string, string>();
+  const items = new Map<string, string>();
   return {
-    getItem: async (key) => values.get(key) ?? null,
-    setItem: async (key, value) => void values.set(key, value),
-    removeItem: async (key) => void values.delete(key),
+    getItem: async (key) => items.get(key) ?? null,
+    setItem: async (key, value) => void items.set(key, value),
+    removeItem: async (key) => void items.delete(key),
   };
 }

@@ -63,11 +63,12 @@ export async function renderApp(options: RenderAppOptions = {}) {
     services,
     clock,
     setOnline: (isOnline: boolean) => act(async () => setOnline(isOnline)),
-    /** Ends the app and starts it again with its stored data. */
-    async restart(): Promise<void> {
+    /** Ends the app and starts it again with its stored data. `whileClosed` runs in between. */
+    async restart(whileClosed?: () => Promise<unknown>): Promise<void> {
       await advanceTime();
       await screen.unmount();
       await advanceTime();
+      await whileClosed?.();
       await launch();
     },
   };

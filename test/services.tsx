@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { TextInput } from 'react-native';
 
 import { createHttpServer } from '@/lib/services/httpServer';
-import type { SecureStorage } from '@/lib/services/secureStorage';
 import type { DatePickerProps, Services } from '@/lib/services/services';
 
 import type { FakeBackend } from './fakes/backend';
+import { createMemoryStorage } from './memoryStorage';
 import { createTestDriver, type TestClock } from './workspace';
 
 export const DATE_PICKER_LABEL = 'Date picker';
@@ -16,15 +16,6 @@ export type RouteHandlers = Record<string, (request: Request) => unknown>;
 
 function TestDatePicker({ onSelect }: DatePickerProps) {
   return <TextInput aria-label={DATE_PICKER_LABEL} onChangeText={onSelect} />;
-}
-
-export function createMemoryStorage(): SecureStorage {
-  const items = new Map<string, string>();
-  return {
-    getItem: async (key) => items.get(key) ?? null,
-    setItem: async (key, value) => void items.set(key, value),
-    removeItem: async (key) => void items.delete(key),
-  };
 }
 
 interface TestServiceOptions {

@@ -19,7 +19,7 @@ export function ActionTiles({ actions }: { actions: TileAction[] }): ReactElemen
           key={label}
           role="button"
           aria-label={label}
-          onPress={() => onPress()}
+          onPress={() => void onPress()}
           className="min-w-[30%] max-w-full grow items-center gap-1.5 rounded-card border-2 border-border bg-surface px-1.5 py-2.5 active:bg-primary-subtle"
         >
           <IconCircle name={icon} tone={index === 0 ? 'solid' : 'primary'} />

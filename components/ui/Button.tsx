@@ -44,7 +44,7 @@ export function Button({
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       className={clsx(
         'flex-row items-center justify-center gap-2 rounded-full px-5 py-2 active:opacity-70',
         variantClassName,

@@ -17,7 +17,7 @@ export function FilterChip({ label, isSelected, onPress, role = 'button' }: Filt
     <Pressable
       role={role}
       aria-checked={role === 'radio' ? isSelected : undefined}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       className="min-h-12 max-w-full justify-center py-1 active:opacity-70"
     >
       <View

@@ -22,7 +22,7 @@ export function FloatingButton({ icon, label, onPress, isIconOnly }: FloatingBut
     <Pressable
       role="button"
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       style={SHADOW}
       className={clsx(
         'min-h-14 min-w-14 flex-row items-center justify-center gap-2 rounded-full bg-primary active:bg-primary-text',

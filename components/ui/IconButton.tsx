@@ -23,7 +23,7 @@ export function IconButton({ icon, label, onPress, variant = 'subtle' }: IconBut
     <Pressable
       role="button"
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       className={clsx('h-12 w-12 items-center justify-center rounded-full active:opacity-60', className)}
     >
       <Icon name={icon} size={22} color={color} />

@@ -74,7 +74,7 @@ export function EmptyIllustration({ icon }: { icon: IconName }): ReactElement {
 export function VillageIllustration(): ReactElement {
   return (
     <Svg width="100%" height={104} viewBox="0 0 312 92" aria-hidden>
-      <Circle cx={128} cy={26} r={16} fill={COLORS['warning-subtle']} />
+      <Circle cx={100} cy={18} r={14} fill={COLORS['warning-subtle']} />
       <Path d="M4 88Q70 30 150 66T308 88z" fill={COLORS['primary-subtle']} />
       <Tree x={40} scale={1.4} />
       <House x={200} scale={1.7} />

@@ -32,7 +32,7 @@ export function ListRow(props: ListRowProps): ReactElement {
         <Pressable
           role={isSelected === undefined ? 'button' : selectionRole}
           aria-checked={isSelected}
-          onPress={() => onPress()}
+          onPress={() => void onPress()}
           className="flex-1 active:bg-primary-subtle"
         >
           <RowContent {...props} />

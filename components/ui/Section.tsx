@@ -19,7 +19,7 @@ export function Section({ title, action, children }: SectionProps): ReactElement
         {action && (
           <Pressable
             role="button"
-            onPress={() => action.onPress()}
+            onPress={() => void action.onPress()}
             className="-my-3 min-h-12 min-w-12 max-w-[50%] items-end justify-center active:opacity-60"
           >
             <Text variant="label" color="primary" className="text-right">

@@ -28,7 +28,7 @@ export function SelectButton({
       <Pressable
         role="button"
         aria-label={`${fieldProps.label}, ${text}`}
-        onPress={() => onPress()}
+        onPress={() => void onPress()}
         className={clsx(
           'min-h-13 flex-row items-center gap-2 rounded-input bg-surface pr-3 active:bg-primary-subtle',
           getInputBorderClass(Boolean(fieldProps.error)),
