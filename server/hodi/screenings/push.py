@@ -63,9 +63,12 @@ def correct_screening(
     )
     if batch.is_superseded(edit, screening.updated_at, screening.updated_by):
         return Outcome.create_with_server_copy(edit)
-    batch.update_record(screening, columns, edit.updated_at)
+    changed_names = batch.update_record(screening, columns, edit.updated_at)
     batch.summary_patient_ids.add(screening.patient_id)
-    batch.log_activity("updated", screening)
+    if "entered_in_error" in changed_names and screening.entered_in_error:
+        batch.log_activity("status_changed", screening, "entered_in_error")
+    else:
+        batch.log_activity("updated", screening)
     return Outcome()
 
 

@@ -64,3 +64,13 @@ def test_older_correction_loses_and_gets_the_server_copy(phone, admin_phone, pat
     )
 
     assert (result["status"], result["record"]["bmi"]) == (200, 30)
+
+
+def test_marking_as_entered_in_error_is_logged_as_a_status_change(
+    factory, phone, patient, list_activity
+):
+    held = phone.pull_record("screening", factory.create_screening(patient).id)
+
+    phone.push_record("screening", held | {"enteredInError": True})
+
+    assert list_activity() == [("screening", "status_changed", "entered_in_error")]
