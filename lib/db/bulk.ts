@@ -1,5 +1,6 @@
 // Each helper binds its whole list as one JSON parameter: one native call, and no limit on the list's length.
 import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Transaction } from './database';
@@ -15,10 +16,10 @@ export async function replaceRows<Table extends SQLiteTable>(
   rows: Table['$inferSelect'][],
 ): Promise<void> {
   if (rows.length === 0) return;
-  const columns = Object.entries(getTableColumns(table));
-  const names = columns.map(([key]) => key.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`));
-  const values = columns.map(([key]) => `value ->> '${key}'`);
+  const keys = Object.keys(getTableColumns(table));
+  const columnNames = keys.map((key) => `"${toSnakeCase(key)}"`).join(', ');
+  const values = keys.map((key) => `value ->> '${key}'`).join(', ');
   await transaction.run(sql`
-    insert or replace into ${table} (${sql.raw(names.map((name) => `"${name}"`).join(', '))})
-    select ${sql.raw(values.join(', '))} from json_each(${JSON.stringify(rows)})`);
+    insert or replace into ${table} (${sql.raw(columnNames)})
+    select ${sql.raw(values)} from json_each(${JSON.stringify(rows)})`);
 }

@@ -1,4 +1,7 @@
+import { getTableColumns, is, sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
+import { getTableConfig, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import { runSync } from '@/lib/sync/runSync';
 import { createTask } from '@/lib/tasks/commands';
@@ -9,7 +12,7 @@ import { createTestDriver, createTestWorkspace } from '@/test/workspace';
 import { openUserDatabase } from './database';
 import type { SqlDriver } from './driver';
 import appMigrations from './migrations.generated.json';
-import { tasks } from './schema';
+import * as schema from './schema';
 
 const ADD_COLUMN = 'ALTER TABLE tasks ADD COLUMN priority integer';
 const REWRITE_ROWS = "UPDATE tasks SET title = title || '!'";
@@ -63,7 +66,7 @@ describe('migrations', () => {
         openUserDatabase(failAtStatement(driver, statementStart), CHW_ID, UPGRADED_MIGRATIONS),
       ).rejects.toThrow('Interrupted.');
       const database = await openUserDatabase(driver, CHW_ID, UPGRADED_MIGRATIONS);
-      expect(await database.select({ title: tasks.title }).from(tasks)).toEqual(
+      expect(await database.select({ title: schema.tasks.title }).from(schema.tasks)).toEqual(
         Array(5).fill({ title: 'Visit!' }),
       );
     },
@@ -73,6 +76,17 @@ describe('migrations', () => {
     const { driver } = await setUpFiveUnsentTasks();
     await (await openUserDatabase(driver, CHW_ID, UPGRADED_MIGRATIONS)).close();
     await expect(openUserDatabase(driver, CHW_ID)).rejects.toThrow('schema version');
+  });
+
+  it('create the columns and indexes that the schema declares', async () => {
+    const { database } = await createTestWorkspace();
+    for (const table of Object.values(schema).filter((value) => is(value, SQLiteTable))) {
+      const { name, indexes } = getTableConfig(table);
+      const indexRows = await database.values<string[]>(sql`select name from pragma_index_list(${name})`);
+      const columnRows = await database.values<string[]>(sql`select name from pragma_table_info(${name})`);
+      expect(indexRows.flat()).toEqual(expect.arrayContaining(indexes.map(({ config }) => config.name)));
+      expect(columnRows.flat().sort()).toEqual(Object.keys(getTableColumns(table)).map(toSnakeCase).sort());
+    }
   });
 
   it('are bundled as their SQL files have them', () => {

@@ -1,4 +1,4 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import { createMemoryStorage } from '@/test/memoryStorage';
 
@@ -28,6 +28,10 @@ function setUp({ hasSqlCipher = true } = {}) {
   return { driver, readFirstStatement };
 }
 
+function getLastOpenedFileName() {
+  return jest.mocked(openDatabaseAsync).mock.lastCall?.[0];
+}
+
 describe('createNativeSqlDriver', () => {
   it('sets a 256-bit key before any other statement', async () => {
     expect(await setUp().readFirstStatement('a.db')).toMatch(/^PRAGMA key = "x'[0-9a-f]{64}'"$/);
@@ -48,6 +52,20 @@ describe('createNativeSqlDriver', () => {
     const firstStatement = await readFirstStatement('a.db');
     await driver.deleteDatabase('a.db');
     expect(await readFirstStatement('a.db')).not.toBe(firstStatement);
+  });
+
+  it('deletes the file that it opened', async () => {
+    const { driver } = setUp();
+    await driver.openDatabase('a.db');
+    await driver.deleteDatabase('a.db');
+    expect(deleteDatabaseAsync).toHaveBeenLastCalledWith(getLastOpenedFileName());
+  });
+
+  it('opens another file when the secure store has lost the key', async () => {
+    await setUp().driver.openDatabase('a.db');
+    const firstFileName = getLastOpenedFileName();
+    await setUp().driver.openDatabase('a.db');
+    expect(getLastOpenedFileName()).not.toBe(firstFileName);
   });
 
   it('refuses a build without SQLCipher when encryption is required', async () => {

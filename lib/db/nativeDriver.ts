@@ -1,4 +1,5 @@
-import { bytesToHex } from '@noble/hashes/utils.js';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import { getRandomBytes } from 'expo-crypto';
 import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
@@ -26,6 +27,14 @@ async function getOrCreateKey(secureStorage: SecureStorage, databaseName: string
   return key;
 }
 
+/**
+ * The file's name includes a fingerprint of its key. If the system loses the key, the user gets a new,
+ * empty file instead of one that can never be opened, and the old file is left untouched.
+ */
+function getFileName(databaseName: string, key: string): string {
+  return `${bytesToHex(sha256(hexToBytes(key))).slice(0, 8)}-${databaseName}`;
+}
+
 function createConnection(database: SQLiteDatabase): SqlConnection {
   return {
     async execute(sql, params = []) {
@@ -49,7 +58,9 @@ export function createNativeSqlDriver({
   return {
     async openDatabase(name) {
       const key = await getOrCreateKey(secureStorage, name);
-      const connection = createConnection(await openDatabaseAsync(name, { useNewConnection: true }));
+      const connection = createConnection(
+        await openDatabaseAsync(getFileName(name, key), { useNewConnection: true }),
+      );
       try {
         // The x'…' form is a raw key, which skips SQLCipher's slow key derivation.
         await connection.execute(`PRAGMA key = "x'${key}'"`);
@@ -66,7 +77,7 @@ export function createNativeSqlDriver({
       }
     },
     async deleteDatabase(name) {
-      await deleteDatabaseAsync(name);
+      await deleteDatabaseAsync(getFileName(name, await getOrCreateKey(secureStorage, name)));
       await secureStorage.removeItem(getStorageKey(name));
     },
   };

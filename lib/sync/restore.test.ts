@@ -1,16 +1,20 @@
 import { NetworkError } from '@/lib/api/errors';
 import { readRecord } from '@/lib/db/recordStore';
 import { registerPatient, updatePatient } from '@/lib/patients/commands';
+import { createReferral } from '@/lib/referrals/commands';
 import { saveScreening } from '@/lib/screenings/commands';
 import { updateTask } from '@/lib/tasks/commands';
 import {
   buildFacility,
   buildPatient,
   buildPatientDetails,
+  buildReferral,
   buildScreening,
   buildTask,
 } from '@/test/factories';
 import { createSyncScenario } from '@/test/syncScenario';
+
+import { countUnsyncedRecords } from './status';
 
 async function setUp() {
   const scenario = createSyncScenario();
@@ -85,6 +89,28 @@ describe('after the server is restored from a backup', () => {
     await expect(phone.sync({ ...phone.syncApi, pull })).rejects.toThrow(NetworkError);
     await phone.sync();
     expect(backend.listRecords('screening')).toEqual([screening]);
+  });
+
+  it('counts its records as unsynced until the comparison ends, so a sign-out keeps them', async () => {
+    const { phone, restoreBackup } = await setUp();
+    restoreBackup();
+    const pull = (cursor: string | null) =>
+      cursor === null ? Promise.reject(new NetworkError('timeout')) : phone.syncApi.pull(cursor);
+    await expect(phone.sync({ ...phone.syncApi, pull })).rejects.toThrow(NetworkError);
+    expect(await countUnsyncedRecords(phone.database)).toBe(2);
+  });
+
+  it('sends a refused referral again once its lost facility is back', async () => {
+    const { phone, backend, patient, restoreBackup } = await setUp();
+    const facility = buildFacility();
+    backend.seedRecords({ facility: [facility] });
+    await createReferral(phone, buildReferral({ patientId: patient.id, facilityId: facility.id }));
+    await phone.sync();
+    restoreBackup();
+    await phone.sync();
+    backend.seedRecords({ facility: [facility] });
+    await phone.sync();
+    expect(backend.listRecords('referral')).toHaveLength(1);
   });
 
   it('keeps a lost facility on the phone of a CHW, who may not send it', async () => {

@@ -1,10 +1,10 @@
-import { countDistinct, inArray } from 'drizzle-orm';
+import { countDistinct, inArray, notInArray } from 'drizzle-orm';
 
 import { ApiError, NetworkError, type ErrorCode, type NetworkFailureReason } from '@/lib/api/errors';
 import type { Instant } from '@/lib/dates';
 import type { Reader } from '@/lib/db/database';
 import { StorageFullError } from '@/lib/db/errors';
-import { outbox } from '@/lib/db/schema';
+import { outbox, unconfirmedRecords } from '@/lib/db/schema';
 import type { Workspace } from '@/lib/workspace';
 
 import { readSyncState, type SyncState } from './syncState';
@@ -26,7 +26,7 @@ export interface StoredSyncStatus {
   /** Set until a full download ends; meanwhile an empty list means "still loading". */
   firstSync: { downloadedCount: number; totalCount: number | null } | null;
   hasClockWarning: boolean;
-  /** `own`: the organization is too large to download, so the admin's lists search the server. */
+  /** A CHW's is always `own`. An admin's is `own` when the organization is too large to download. */
   scope: SyncState['scope'];
 }
 
@@ -94,7 +94,12 @@ export async function readStoredSyncStatus({ database, clock }: Workspace): Prom
   };
 }
 
-/** Counts the records with work that the server has not accepted, whether waiting or refused. */
-export function countUnsyncedRecords(reader: Reader): Promise<number> {
-  return countRecords(reader, outbox.state.enumValues);
+/** Counts the records that may exist only on this phone: waiting, refused, or unconfirmed since a server restore. */
+export async function countUnsyncedRecords(reader: Reader): Promise<number> {
+  const outboxIds = reader.select({ entityId: outbox.entityId }).from(outbox);
+  const unconfirmedCount = await reader.$count(
+    unconfirmedRecords,
+    notInArray(unconfirmedRecords.entityId, outboxIds),
+  );
+  return unconfirmedCount + (await countRecords(reader, outbox.state.enumValues));
 }

@@ -71,7 +71,7 @@ export function readPullPage(
     cursor: nextCursor,
     hasMore: remainingCount > 0,
     ...(remainingCount > 0 && { remainingCount }),
-    scope: user.role === 'admin' ? organization.scope : 'full',
+    scope: user.role === 'admin' ? organization.scope : 'own',
     changes,
     removals: removedKeys
       .map((key) => key.split('/'))

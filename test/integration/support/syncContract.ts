@@ -204,6 +204,13 @@ export function defineSyncContract(createServer: () => TestServer): void {
     });
   });
 
+  it.each([
+    ['admin', 'full'],
+    ['chw', 'own'],
+  ] as const)('gives the %s the scope %s', async (role, scope) => {
+    expect(await (await setUp())[role].syncApi.pull(null)).toMatchObject({ scope });
+  });
+
   it('sends nothing when nothing changed', async () => {
     const { chw, cursor } = await setUp();
     const { changes, removals, hasMore } = await chw.syncApi.pull(cursor);
