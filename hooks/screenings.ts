@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,7 +19,7 @@ import type { ScreeningTemplate } from '@/lib/screenings/types';
 
 import { useFormat } from './format';
 import { useLocalQuery } from './localData';
-import { useUserSession } from './session';
+import { useLocalSnapshot } from './localSnapshot';
 import { useToday } from './today';
 
 export function useLocalizer(): Localizer {
@@ -51,18 +51,11 @@ export function useScreeningDetail(screeningId: string): UseQueryResult<Screenin
   );
 }
 
-/** Read once per opening, so that a sync which removes the patient cannot close a half-filled form. */
 export function useScreeningFormData(
   patientId: string,
   screeningId?: string,
 ): UseQueryResult<ScreeningFormData | null> {
-  const { database } = useUserSession().workspace;
-  return useQuery({
-    queryKey: ['screeningFormData', patientId, screeningId],
-    queryFn: () => readScreeningFormData(database, patientId, screeningId),
-    networkMode: 'always',
-    staleTime: Infinity,
-    gcTime: 0,
-    retry: false,
-  });
+  return useLocalSnapshot(['screeningForm', patientId, screeningId], (database) =>
+    readScreeningFormData(database, patientId, screeningId),
+  );
 }

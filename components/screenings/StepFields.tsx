@@ -1,5 +1,5 @@
 import { Fragment, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { ScreeningDraft } from '@/lib/screenings/drafts';
 import type { Evaluation } from '@/lib/screenings/evaluate';
@@ -10,6 +10,10 @@ import type { Finding, ScreeningInputs, TemplateField } from '@/lib/screenings/t
 import { FindingBanner } from './FindingBanner';
 import { IndicatorRows } from './IndicatorRows';
 import { ScreeningField, type BlockedAttempt } from './ScreeningField';
+
+/** Three digits beside "mmHg" fit in this width up to 120% text size. A narrower pair is stacked. */
+const MIN_FIELD_WIDTH = 144;
+const FITTING_FONT_SCALE = 1.2;
 
 interface StepFieldsProps {
   fields: TemplateField[];
@@ -24,6 +28,8 @@ interface StepFieldsProps {
 /** One step's fields, each followed by the values and findings that it gives rise to. */
 export function StepFields(props: StepFieldsProps): ReactNode {
   const { fields, draft, evaluation, history, blockedAttempt, onChange, onRefer } = props;
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = MIN_FIELD_WIDTH * Math.max(1, fontScale / FITTING_FONT_SCALE);
   const rows = groupFieldsIntoRows(fields);
   // Where every field is optional, saying so on each one is noise.
   const hasRequiredFields = fields.some((field) => evaluation.requiredKeys.includes(field.key));
@@ -34,7 +40,7 @@ export function StepFields(props: StepFieldsProps): ReactNode {
     <Fragment key={row[0]?.key}>
       <View className="flex-row flex-wrap gap-3">
         {row.map((field) => (
-          <View key={field.key} className="shrink grow basis-32">
+          <View key={field.key} className="shrink grow" style={{ flexBasis }}>
             <ScreeningField
               field={field}
               input={draft.inputs[field.key]}

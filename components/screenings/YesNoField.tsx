@@ -59,7 +59,7 @@ export function YesNoField({
           isFlagged || fieldProps.error ? 'border-danger' : 'border-border',
         )}
       >
-        <View className="shrink grow basis-32">
+        <View className="shrink grow basis-36">
           <Text variant="strong">{label}</Text>
           {hint ? <Text variant="secondary">{hint}</Text> : null}
         </View>

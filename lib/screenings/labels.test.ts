@@ -48,9 +48,13 @@ test('a finding from a newer template displays as its id', () => {
 });
 
 test.each([
-  [{ systolicBp: 170, diastolicBp: 96, weightKg: 70, temperatureC: 37 }, 22.9, '170/96 mmHg · BMI 22.9'],
-  [{ systolicBp: 170 }, null, '170/– mmHg'],
-  [{ muacCm: 11.4, weightKg: 8 }, null, 'MUAC 11.4 cm · 8 kg'],
+  [
+    { systolicBp: 170, diastolicBp: 96, weightKg: 70, temperatureC: 37 },
+    22.9,
+    '170/96\u00a0mmHg · BMI\u00a022.9',
+  ],
+  [{ systolicBp: 170 }, null, '170/–\u00a0mmHg'],
+  [{ muacCm: 11.4, weightKg: 8 }, null, 'MUAC\u00a011.4\u00a0cm · 8\u00a0kg'],
   [{ muacCm: null, convulsions: true }, null, ''],
 ])('%j with BMI %s is summarized as %j', (values, bmi, expected) => {
   expect(summarizeScreening(english, { values, bmi })).toBe(expected);

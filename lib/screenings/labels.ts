@@ -99,11 +99,10 @@ export function describeFindingValues(
     .join(', ');
 }
 
-/** Up to two headline measurements, such as "170/96 mmHg · BMI 22.9"; empty when there are none. */
-export function summarizeScreening(
+function listHeadlineMeasurements(
   localizer: Localizer,
   screening: Pick<Screening, 'values' | 'bmi'>,
-): string {
+): string[] {
   const { t, formatNumber } = localizer;
   const { values, bmi } = screening;
   const formatMeasurement = (key: string, unit: string) => {
@@ -119,7 +118,16 @@ export function summarizeScreening(
     bmi === null && formatMeasurement('weightKg', 'kg'),
     formatMeasurement('temperatureC', 'celsius'),
   ];
-  return joinDetails(...measurements.filter(Boolean).slice(0, 2));
+  return measurements.filter((measurement) => typeof measurement === 'string').slice(0, 2);
+}
+
+/** "170/96 mmHg · BMI 22.9", wrapping only between measurements; empty when there are none. */
+export function summarizeScreening(
+  localizer: Localizer,
+  screening: Pick<Screening, 'values' | 'bmi'>,
+): string {
+  const measurements = listHeadlineMeasurements(localizer, screening);
+  return joinDetails(...measurements.map((measurement) => measurement.replace(/ /g, '\u00a0')));
 }
 
 /** The red flags, most urgent first, then the headline measurements; within a reason's length limit. */
@@ -128,7 +136,8 @@ export function buildReferralReason(
   screening: Pick<Screening, 'values' | 'bmi' | 'redFlags'>,
 ): string {
   const labels = screening.redFlags.map((findingId) => getFindingLabel(localizer.t, findingId));
-  const reason = [labels.join('; '), summarizeScreening(localizer, screening)].filter(Boolean).join('\n');
+  const measurements = joinDetails(...listHeadlineMeasurements(localizer, screening));
+  const reason = [labels.join('; '), measurements].filter(Boolean).join('\n');
   return reason.length <= MAX_REASON_LENGTH ? reason : `${reason.slice(0, MAX_REASON_LENGTH - 1)}…`;
 }
 
