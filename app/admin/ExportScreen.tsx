@@ -80,6 +80,7 @@ export function ExportScreen(): ReactElement {
       />
       <Field label={t('exports.period')}>
         <FilterChips<number | 'custom'>
+          isStretched
           value={period}
           onChange={setPeriod}
           options={[

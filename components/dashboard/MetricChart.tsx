@@ -15,7 +15,7 @@ interface MetricChipsProps {
 export function MetricChips({ metric, onMetricChange }: MetricChipsProps): ReactElement {
   const { t } = useTranslation();
   const options = METRICS.map((value) => ({ value, label: t(METRIC_KEYS[value].label) }));
-  return <FilterChips options={options} value={metric} onChange={onMetricChange} />;
+  return <FilterChips isStretched options={options} value={metric} onChange={onMetricChange} />;
 }
 
 export function MetricChart({ days, ...chipProps }: MetricChipsProps & { days: DayFigures[] }): ReactElement {

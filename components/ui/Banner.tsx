@@ -51,7 +51,11 @@ export function Banner({ tone, title, icon, message, onPress, children }: Banner
 
   if (onPress) {
     return (
-      <Pressable role="button" onPress={() => void onPress()} className={clsx(className, 'active:opacity-70')}>
+      <Pressable
+        role="button"
+        onPress={() => void onPress()}
+        className={clsx(className, 'active:opacity-70')}
+      >
         {content}
       </Pressable>
     );

@@ -1,0 +1,372 @@
+import { screen } from '@testing-library/react-native';
+
+import type { RecordLists } from '@/lib/sync/serverChanges';
+import {
+  buildActivityEntry,
+  buildDashboard,
+  buildIssuedInvite,
+  buildManagedUser,
+} from '@/test/adminResponses';
+import { ADMIN_ID, buildFacility, buildPatient, CHW_ID } from '@/test/factories';
+import { advanceTime, openTab, pickDate, press, pressInDialog, renderApp, typeText } from '@/test/renderApp';
+import type { RouteHandlers } from '@/test/services';
+
+const CHW_PATH = `/users/${CHW_ID}`;
+const ADMIN = buildManagedUser({ id: ADMIN_ID, fullName: 'Naomi Achieng', role: 'admin' });
+
+function renderAdmin(routes: RouteHandlers = {}, records: RecordLists = {}) {
+  return renderApp({
+    user: 'admin',
+    records,
+    routes: {
+      'GET /dashboard': () => buildDashboard(),
+      'GET /users': () => ({ users: [buildManagedUser(), ADMIN] }),
+      'GET /invites': () => ({ invites: [] }),
+      ...routes,
+    },
+  });
+}
+
+/** A route handler that answers `response`, and keeps each request's body or query in `calls`. */
+function createRecordingRoute(response?: unknown) {
+  const calls: unknown[] = [];
+  async function handle(request: Request) {
+    const text = await request.text();
+    calls.push(text ? JSON.parse(text) : Object.fromEntries(new URL(request.url).searchParams));
+    return response;
+  }
+  return Object.assign(handle, { calls });
+}
+
+function createErrorResponse(status: number, code: string) {
+  return Response.json({ code, message: code }, { status });
+}
+
+describe('the dashboard', () => {
+  const routes = {
+    'GET /dashboard': () => buildDashboard({ screeningsDone: 1486, tasksDue: 701, tasksDone: 603 }),
+  };
+
+  test('an organization with no work shows "No activity yet"', async () => {
+    await renderAdmin();
+    expect(await screen.findByText('No activity yet')).toBeOnTheScreen();
+  });
+
+  test('a rate shows its numerator and denominator', async () => {
+    await renderAdmin(routes);
+    expect(await screen.findByText('86%')).toBeOnTheScreen();
+    expect(screen.getByText('603 of 701')).toBeOnTheScreen();
+  });
+
+  test('choosing 90 days requests that range', async () => {
+    const route = createRecordingRoute(buildDashboard());
+    await renderAdmin({ 'GET /dashboard': route });
+    await press('90 days', 'radio');
+    expect(route.calls.at(-1)).toEqual({ rangeDays: '90' });
+  });
+
+  test('"See all" ranks every CHW', async () => {
+    await renderAdmin(routes);
+    await press('See all');
+    expect(await screen.findByRole('button', { name: /Grace Wanjiru.*1,486/ })).toBeOnTheScreen();
+  });
+
+  test('after an offline restart, the last figures show with their age', async () => {
+    const { setOnline, restart } = await renderAdmin(routes);
+    await setOnline(false);
+    await restart();
+    expect(await screen.findByText('603 of 701')).toBeOnTheScreen();
+    expect(screen.getByText(/^Last updated/)).toBeOnTheScreen();
+  });
+
+  test('a server error offers a retry', async () => {
+    await renderAdmin({ 'GET /dashboard': () => createErrorResponse(500, 'server_error') });
+    expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  });
+
+  const patientFields = {
+    id: 'id',
+    patientId: 'id',
+    patientName: 'Amina Okoro',
+    chwName: 'Grace',
+    urgency: 'urgent',
+  };
+  test.each([
+    [
+      'overdueReferralCount',
+      /past follow-up/,
+      'overdue-referrals',
+      { ...patientFields, facilityName: 'Clinic', followUpDate: '2026-01-08' },
+      'Follow-up was due 8 January',
+    ],
+    [
+      'unreferredScreeningCount',
+      /no referral/,
+      'unreferred-screenings',
+      { ...patientFields, redFlags: ['veryHighBloodPressure'], performedAt: '2026-01-08T09:00:00.000Z' },
+      'Very high blood pressure',
+    ],
+    [
+      'unsyncedChwCount',
+      /not synced/,
+      'unsynced-chws',
+      { id: 'id', fullName: 'Esther Njeri', area: null, lastSyncedAt: null },
+      'Never synced',
+    ],
+  ])('%s opens its list', async (countName, label, path, item, expectedText) => {
+    await renderAdmin({
+      'GET /dashboard': () => buildDashboard({}, { [countName]: 1 }),
+      [`GET /dashboard/${path}`]: () => ({ items: [item], nextCursor: null }),
+    });
+    await press(label);
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
+describe('invites', () => {
+  async function sendInvite(route: RouteHandlers[string]) {
+    const app = await renderAdmin({ 'POST /invites': route });
+    await openTab('CHWs');
+    await press('Invite CHW');
+    await typeText('Full name', 'Faith Akinyi');
+    await typeText('Email', 'Faith@example.org ');
+    await press('Send invite');
+    return app;
+  }
+
+  async function openInvite(action: string, route: RouteHandlers[string]) {
+    const invite = buildIssuedInvite();
+    await renderAdmin({
+      'GET /invites': () => ({ invites: [invite] }),
+      [`POST /invites/${invite.id}/${action}`]: route,
+    });
+    await openTab('CHWs');
+    await press(/Faith Akinyi/);
+  }
+
+  test('the code can be shared', async () => {
+    const { services } = await sendInvite(() => buildIssuedInvite());
+    await press('Share code');
+    expect(services.sharing.shareText).toHaveBeenCalledWith(expect.stringContaining('K7QM-4XRT-9BWD'));
+  });
+
+  test('an unsent mail tells the admin to share the code', async () => {
+    await sendInvite(() => buildIssuedInvite({ mailQueued: false }));
+    expect(await screen.findByText(/The email could not be sent/)).toBeOnTheScreen();
+  });
+
+  test('resending shows the new code', async () => {
+    await openInvite('resend', () => buildIssuedInvite({ code: 'NEW1-NEW2-NEW3' }));
+    await press('Send a new code');
+    expect(await screen.findByText('NEW1-NEW2-NEW3')).toBeOnTheScreen();
+  });
+
+  test('revoking is sent after a confirmation', async () => {
+    const route = createRecordingRoute();
+    await openInvite('revoke', route);
+    await press('Revoke invite');
+    await pressInDialog('Revoke invite');
+    expect(route.calls).toHaveLength(1);
+  });
+});
+
+describe("a CHW's account", () => {
+  async function openChw(user = buildManagedUser(), routes: RouteHandlers = {}, records: RecordLists = {}) {
+    const app = await renderAdmin({ [`GET ${CHW_PATH}`]: () => user, ...routes }, records);
+    await openTab('CHWs');
+    await press(/Grace Wanjiru/);
+    return app;
+  }
+
+  async function chooseRecipient() {
+    await press(/^Move to/);
+    await press(/Naomi Achieng/, 'radio');
+  }
+
+  test('the list warns about a CHW not synced for 7 days', async () => {
+    const users = [buildManagedUser({ lastSyncedAt: '2026-01-03T09:00:00.000Z' }), ADMIN];
+    await renderAdmin({ 'GET /users': () => ({ users }) });
+    await openTab('CHWs');
+    expect(await screen.findByText('1 CHW has not synced for 7 days')).toBeOnTheScreen();
+  });
+
+  test('deactivating a CHW with patients leads through reassignment', async () => {
+    const deactivation = createRecordingRoute({});
+    await openChw(buildManagedUser({ assignedPatientCount: 2 }), {
+      [`POST ${CHW_PATH}/reassign-patients`]: () => ({ reassignedCount: 2 }),
+      [`POST ${CHW_PATH}/deactivate`]: deactivation,
+    });
+    await press('Deactivate');
+    await pressInDialog('Reassign patients');
+    await chooseRecipient();
+    await press('Reassign 2 patients');
+    expect(deactivation.calls).toHaveLength(0);
+    await pressInDialog('Deactivate');
+    expect(deactivation.calls).toHaveLength(1);
+  });
+
+  test('only the chosen patients are reassigned', async () => {
+    const patients = [buildPatient(), buildPatient({ givenName: 'Zawadi' })];
+    const route = createRecordingRoute({ reassignedCount: 1 });
+    await openChw(undefined, { [`POST ${CHW_PATH}/reassign-patients`]: route }, { patient: patients });
+    await press('Reassign patients');
+    await chooseRecipient();
+    await press('Choose patients', 'radio');
+    await press(/Zawadi/, 'checkbox');
+    await press('Reassign 1 patient');
+    expect(route.calls).toEqual([{ toChwId: ADMIN_ID, patientIds: [patients[1]!.id] }]);
+  });
+
+  test('demoting the last admin shows why it was refused', async () => {
+    await openChw(buildManagedUser({ role: 'admin' }), {
+      [`POST ${CHW_PATH}/change-role`]: () => createErrorResponse(409, 'last_admin'),
+    });
+    await press('Make CHW');
+    await pressInDialog('Make CHW');
+    expect(await screen.findByText('The organization needs at least one active admin.')).toBeOnTheScreen();
+  });
+
+  test('an inactive CHW can be reactivated', async () => {
+    const route = createRecordingRoute({});
+    await openChw(buildManagedUser({ status: 'inactive' }), { [`POST ${CHW_PATH}/reactivate`]: route });
+    await press('Reactivate');
+    expect(route.calls).toHaveLength(1);
+  });
+
+  test('a reset code is shown to the admin', async () => {
+    await openChw(undefined, { [`POST ${CHW_PATH}/reset-code`]: () => buildIssuedInvite() });
+    await press('Get a password reset code');
+    expect(await screen.findByText('K7QM-4XRT-9BWD')).toBeOnTheScreen();
+  });
+
+  test('offline, account changes need a connection', async () => {
+    const { setOnline } = await openChw();
+    await setOnline(false);
+    expect(screen.getByText('Needs connection')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Deactivate' })).toBeNull();
+  });
+});
+
+describe('the activity log', () => {
+  test('an entry opens its record', async () => {
+    const patient = buildPatient();
+    const page = { items: [buildActivityEntry({ entityId: patient.id })], nextCursor: null };
+    await renderAdmin({ 'GET /activity': () => page }, { patient: [patient] });
+    await openTab('Activity');
+    await press(/Grace Wanjiru registered Amina Okoro/);
+    expect(await screen.findByRole('heading', { name: 'Amina Okoro' })).toBeOnTheScreen();
+  });
+
+  test('the filters are sent together', async () => {
+    const route = createRecordingRoute({ items: [], nextCursor: null });
+    await renderAdmin({ 'GET /activity': route });
+    await openTab('Activity');
+    await press('Person');
+    await press('Grace Wanjiru', 'radio');
+    await press('Action');
+    await press('Exported', 'radio');
+    await press('Date');
+    await pickDate('From', '2026-01-05');
+    expect(route.calls.at(-1)).toEqual({
+      userId: CHW_ID,
+      action: 'exported',
+      startDate: '2026-01-05',
+      endDate: '2026-01-12',
+    });
+  });
+});
+
+describe('exports', () => {
+  const backgroundExport = {
+    id: 'id',
+    format: 'csv',
+    fileName: 'large.csv',
+    status: 'running',
+    rowCount: 9000,
+    writtenRowCount: 0,
+  };
+
+  async function startBackgroundExport(laterState: object) {
+    const app = await renderAdmin({
+      'POST /exports': () => Response.json(backgroundExport, { status: 202 }),
+      'GET /exports/id': () => ({ ...backgroundExport, ...laterState }),
+    });
+    await press('Export reports');
+    await press('Export and share');
+    await advanceTime(2_000);
+    return app;
+  }
+
+  test('a small export is shared at once, named for its range', async () => {
+    const { services } = await renderAdmin({
+      'POST /exports': () => new Response('id', { headers: { 'Content-Type': 'text/csv' } }),
+    });
+    await press('Export reports');
+    await press('Export and share');
+    expect(services.sharing.shareBytes.mock.lastCall[0]).toEqual({
+      name: 'hodi-screenings-2025-12-14-to-2026-01-12.csv',
+      mimeType: 'text/csv',
+    });
+  });
+
+  test('a large export shows its progress', async () => {
+    await startBackgroundExport({ writtenRowCount: 4500 });
+    expect(await screen.findByText('4,500 of 9,000')).toBeOnTheScreen();
+  });
+
+  test("a finished large export is downloaded with the admin's token", async () => {
+    const { services } = await startBackgroundExport({ status: 'ready' });
+    await press('Share');
+    expect(services.sharing.shareDownload).toHaveBeenCalledWith(
+      { name: 'large.csv', mimeType: 'text/csv' },
+      'https://api.test/exports/id/file',
+      {
+        Authorization: expect.stringMatching(/^Bearer (?!undefined)/),
+      },
+    );
+  });
+
+  test('a failed large export says so', async () => {
+    await startBackgroundExport({ status: 'failed' });
+    expect(await screen.findByText('The export failed. Try again.')).toBeOnTheScreen();
+  });
+
+  test('offline, an export needs a connection', async () => {
+    const { setOnline } = await renderAdmin();
+    await press('Export reports');
+    await setOnline(false);
+    expect(screen.getByText('Needs connection')).toBeOnTheScreen();
+  });
+});
+
+describe('facilities', () => {
+  async function openFacilities(records: RecordLists = {}) {
+    const app = await renderAdmin({}, records);
+    await openTab('More');
+    await press('Facilities');
+    return app;
+  }
+
+  test('a new facility syncs with its receiver', async () => {
+    const { backend } = await openFacilities();
+    await press('Add facility');
+    await typeText('Facility name', 'Rabuor Health Centre');
+    await typeText('Village or area', 'Rabuor');
+    await press('Add receiver');
+    await press(/Grace Wanjiru/, 'radio');
+    await press('Save');
+    await advanceTime(1_500);
+    expect(backend.listRecords('facility')).toMatchObject([
+      { name: 'Rabuor Health Centre', receiverIds: [CHW_ID] },
+    ]);
+  });
+
+  test('an archived facility is kept', async () => {
+    const { backend } = await openFacilities({ facility: [buildFacility()] });
+    await press(/Kibera Health Centre/);
+    await press('Archive');
+    await pressInDialog('Archive');
+    await advanceTime(1_500);
+    expect(backend.listRecords('facility')).toMatchObject([{ archived: true }]);
+  });
+});
