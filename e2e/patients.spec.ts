@@ -2,7 +2,21 @@ import { pullRecords, pushRecords } from '@/dev/api/records';
 import { buildPatient } from '@/test/factories';
 
 import { expect, test } from './support/fixtures';
-import { openPatient } from './support/patients';
+import { ADULT_INPUT, fillRegistration, openPatient } from './support/patients';
+import { startTapCounter } from './support/taps';
+
+test('Acceptance check 5: consent required', async ({ chw, openSignedInPhone }) => {
+  const phone = await openSignedInPhone(chw);
+  const { page, t } = phone;
+  await fillRegistration(phone, ADULT_INPUT);
+
+  await phone.getButton(t('common.save')).click();
+
+  await expect(page.getByRole('alert')).toContainText(t('errors.consent_required'));
+  await phone.goBack();
+  await phone.pressInDialog(t('common.discard'));
+  await expect(phone.getRow(t('patients.registerFirst'))).toBeVisible();
+});
 
 test('registering a patient from Today takes 6 taps, counting the keyboard’s Next key', async ({
   chw,
@@ -11,12 +25,7 @@ test('registering a patient from Today takes 6 taps, counting the keyboard’s N
   const phone = await openPhone();
   const { page, t } = phone;
   await phone.signIn(chw);
-  await page.evaluate(() => {
-    const countTap = () =>
-      (document.body.dataset.tapCount = String(Number(document.body.dataset.tapCount ?? 0) + 1));
-    window.addEventListener('pointerdown', countTap, true);
-    window.addEventListener('keydown', ({ key }) => key === 'Enter' && countTap(), true);
-  });
+  const getTapCount = await startTapCounter(phone);
 
   await phone.getButton(t('today.register')).click();
   await expect(phone.getField(t('patients.givenName'))).toBeFocused();
@@ -31,7 +40,7 @@ test('registering a patient from Today takes 6 taps, counting the keyboard’s N
   await phone.getButton(t('common.save')).click();
 
   await expect(page.getByRole('heading', { name: 'Halima Yusuf' })).toBeVisible();
-  await expect(page.locator('body')).toHaveAttribute('data-tap-count', '6');
+  expect(await getTapCount()).toBe(6);
 });
 
 test('a phone number typed with separators reaches the server as digits', async ({ chw, openPhone }) => {

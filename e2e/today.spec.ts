@@ -21,6 +21,18 @@ test('a swipe to the right marks a task done', async ({ chw, openPhone }) => {
   await expect(phone.getText(phone.t('today.allDone'))).toBeVisible();
 });
 
+test('Undo after a swipe makes the task pending again', async ({ chw, openPhone }) => {
+  await pushRecords(chw, { task: [buildTask({ title: 'Collect tapes', assigneeId: chw.userId })] });
+  const phone = await openPhone();
+  await phone.signIn(chw);
+  await dragTask(phone, 'Collect tapes', 200);
+
+  await phone.getButton(phone.t('common.undo')).click();
+
+  await expect(phone.getText(phone.t('today.progress', { part: 0, total: 1 }))).toBeVisible();
+  await expect(phone.getText('Collect tapes')).toBeVisible();
+});
+
 test('urgent referrals at 00:30 and 17:30 in Nairobi fall due together, two days later', async ({
   admin,
   chw,

@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { expect, type Browser, type Locator, type Page } from '@playwright/test';
 
 import type { Login } from '@/dev/testLogins';
@@ -58,6 +60,11 @@ export class Phone {
     return this.page.getByRole('button', { name, exact: true });
   }
 
+  /** Returns the list row or banner whose text contains `text`. */
+  getRow(text: string): Locator {
+    return this.page.getByRole('button', { name: text });
+  }
+
   /** Ignores the screens beneath the current one, which stay in the document. */
   getField(label: string): Locator {
     return this.page.getByLabel(label, { exact: true }).filter({ visible: true });
@@ -70,6 +77,31 @@ export class Phone {
 
   async openTab(name: string): Promise<void> {
     await this.page.getByRole('tab', { name }).click();
+  }
+
+  async chooseOption(name: string): Promise<void> {
+    await this.page.getByRole('radio', { name }).click();
+  }
+
+  async pressInDialog(name: string): Promise<void> {
+    await this.page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+  }
+
+  async goBack(): Promise<void> {
+    await this.getButton(this.t('common.back')).click();
+  }
+
+  /** Starts the app from a `hodi://` link. The preview reads the link's path from the page's address. */
+  async openLink(link: string): Promise<void> {
+    const linkPath = link.replace('hodi://', '/');
+    await this.page.addInitScript((url) => history.replaceState(null, '', url), linkPath);
+    await this.restart();
+  }
+
+  /** Runs `action`, and returns the text of the file that it shares. The preview downloads shared files. */
+  async readSharedFile(action: () => Promise<void>): Promise<string> {
+    const [download] = await Promise.all([this.page.waitForEvent('download'), action()]);
+    return readFile(await download.path(), 'utf8');
   }
 
   /** Goes from Welcome through the sign-in form, and returns after the first download. */

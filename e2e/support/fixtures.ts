@@ -14,6 +14,8 @@ interface Fixtures {
   chw: Account;
   /** Opens a fresh install. Each call is another phone, with its own storage and network. */
   openPhone: (options?: PhoneOptions) => Promise<Phone>;
+  /** Opens a fresh install, signs in and waits for the first download. */
+  openSignedInPhone: (account: Account, options?: PhoneOptions) => Promise<Phone>;
 }
 
 export const test = base.extend<Fixtures>({
@@ -31,4 +33,11 @@ export const test = base.extend<Fixtures>({
     });
     await Promise.all(phones.map((phone) => phone.close()));
   },
+
+  openSignedInPhone: ({ openPhone }, provide) =>
+    provide(async (account, options) => {
+      const phone = await openPhone(options);
+      await phone.signIn(account);
+      return phone;
+    }),
 });
