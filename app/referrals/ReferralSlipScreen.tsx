@@ -11,6 +11,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useAccount } from '@/hooks/account';
 import { useFormat } from '@/hooks/format';
+import { useLanguage } from '@/hooks/language';
 import { useMemberName } from '@/hooks/members';
 import { useReferralDetail } from '@/hooks/referrals';
 import { useTemplates } from '@/hooks/screenings';
@@ -55,10 +56,11 @@ export function ReferralSlipScreen({ route }: ScreenProps<'ReferralSlip'>): Reac
 function SlipButtons({ slip }: { slip: ReferralSlip }): ReactElement {
   const { t } = useTranslation();
   const { sharing } = useServices();
+  const language = useLanguage();
   const { mutate, isPending, error } = useMutation({
     networkMode: 'always',
     mutationFn(action: 'print' | 'share') {
-      const html = renderSlipHtml(t, slip);
+      const html = renderSlipHtml(t, slip, language);
       return action === 'print' ? sharing.printHtml(html) : sharing.shareHtmlAsPdf(FILE_NAME, html);
     },
   });

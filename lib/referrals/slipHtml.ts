@@ -1,6 +1,7 @@
 import escapeHtml from 'escape-html';
 import type { TFunction } from 'i18next';
 
+import type { Language } from '@/lib/i18n/languages';
 import { COLORS } from '@/lib/theme';
 
 import type { ReferralSlip, SlipEntry } from './slip';
@@ -48,11 +49,11 @@ function renderSection(className: string, title: string, contentHtml: string): s
 }
 
 /** A self-contained page for the system's print service. Every text is escaped. */
-export function renderSlipHtml(t: TFunction, slip: ReferralSlip): string {
+export function renderSlipHtml(t: TFunction, slip: ReferralSlip, language: Language): string {
   const { redFlags, screening } = slip;
   const title = escapeHtml(t('referrals.slip.title'));
   return `<!doctype html>
-<html>
+<html lang="${language}">
 <head>
   <meta charset="utf-8">
   <meta name="viewport" content="width=device-width, initial-scale=1">
