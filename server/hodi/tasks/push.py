@@ -1,12 +1,13 @@
 """Applies pushed tasks and their deletes. Last write wins."""
 
+from dataclasses import replace
 from datetime import datetime
 from typing import Any
 from uuid import UUID
 
 from hodi.errors import ErrorCode, create_validation_error
 from hodi.patients.models import Patient
-from hodi.patients.push import require_patient_access
+from hodi.patients.push import list_chw_ids, require_patient_access
 from hodi.referrals.models import Referral, ReferralStatus
 from hodi.sync.batch import PushBatch
 from hodi.sync.items import Edit, Outcome
@@ -48,6 +49,30 @@ def find_linked_patient(
     return patient
 
 
+def replace_stale_link(
+    batch: PushBatch, edit: Edit[TaskPayload], task: Task | None
+) -> Edit[TaskPayload]:
+    """Keep an offline edit whose patient the sender may not link, by ignoring only that link.
+
+    An admin had linked that patient, and has since relinked `task` or deleted it (None).
+    """
+    patient_id = edit.payload.patient_id
+    if patient_id is None:
+        return edit
+    tombstone = batch.rows.find_tombstone("patient", patient_id)
+    if tombstone:
+        chw_ids = tombstone.list_owner_ids()
+    else:
+        chw_ids = list_chw_ids(batch.rows.require_row(Patient, patient_id))
+    if batch.is_admin_or_among(chw_ids):
+        return edit
+    link = {
+        "patient_id": task.patient_id if task else None,
+        "referral_id": task.referral_id if task else None,
+    }
+    return replace(edit, payload=edit.payload.model_copy(update=link))
+
+
 def build_task_columns(
     batch: PushBatch, edit: Edit[TaskPayload], patient: Patient | None
 ) -> dict[str, object]:
@@ -84,7 +109,9 @@ def create_task(batch: PushBatch, edit: Edit[TaskPayload]) -> Outcome:
         batch.add_removal(batch.actor.user_id, "task", edit.record_id)
         return Outcome()
 
-    patient = find_linked_patient(batch, payload, None)
+    if tombstone:
+        edit = replace_stale_link(batch, edit, None)
+    patient = find_linked_patient(batch, edit.payload, None)
     if tombstone and not batch.actor.is_admin:
         assignee_id = tombstone.owner_id
     else:
@@ -114,7 +141,8 @@ def update_task(batch: PushBatch, edit: Edit[TaskPayload], task: Task) -> Outcom
     require_task_access(batch, task)
     if batch.is_superseded(edit, task.updated_at, task.updated_by):
         return Outcome.create_with_server_copy(edit)
-    columns = build_task_columns(batch, edit, find_linked_patient(batch, payload, task))
+    edit = replace_stale_link(batch, edit, task)
+    columns = build_task_columns(batch, edit, find_linked_patient(batch, edit.payload, task))
     if batch.actor.is_admin and payload.assignee_id != task.assignee_id:
         columns["assignee_id"] = batch.rows.require_row(User, payload.assignee_id).id
         columns["former_assignee_ids"] = [*task.former_assignee_ids, task.assignee_id]

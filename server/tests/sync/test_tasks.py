@@ -39,6 +39,30 @@ def test_assignee_completes_a_task_for_another_chws_patient(
     assert other_phone.push_record("task", held | {"status": "done"})["status"] == 200
 
 
+def test_completion_counts_after_an_admin_unlinked_another_chws_patient(
+    factory, other_phone, admin_phone, other_chw, patient
+):
+    held = other_phone.pull_record("task", factory.create_task(other_chw, patient).id)
+    admin_phone.push_record("task", held | {"patientId": None})
+
+    other_phone.push_record("task", held | {"status": "done"})
+
+    stored = admin_phone.pull_record("task", held["id"])
+    assert (stored["status"], stored["patientId"]) == ("done", None)
+
+
+def test_completion_brings_back_a_deleted_task_without_another_chws_patient(
+    factory, other_phone, admin_phone, other_chw, patient
+):
+    held = other_phone.pull_record("task", factory.create_task(other_chw, patient).id)
+    admin_phone.delete_record("task", held["id"])
+
+    other_phone.push_record("task", held | {"status": "done"})
+
+    stored = admin_phone.pull_record("task", held["id"])
+    assert (stored["status"], stored["patientId"]) == ("done", None)
+
+
 def test_chws_push_never_changes_the_assignee(phone, chw, other_chw, task):
     phone.push_record("task", task | {"assigneeId": str(other_chw.id)})
 

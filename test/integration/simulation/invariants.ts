@@ -40,15 +40,18 @@ export function checkOutbox(items: OutboxItem[], ledger: Ledger): string[] {
 /** Last write wins: the save reached the server, and so did another user's edit that had not seen it. */
 function isSupersededByRule(save: Save, ledger: Ledger): boolean {
   const writes = ledger.listAcceptedWrites(save.recordId);
-  if (!writes.some(({ record }) => listMarkers(record).includes(save.marker))) return false;
+  const saveIndex = writes.findIndex(({ record }) => listMarkers(record).includes(save.marker));
+  if (saveIndex === -1) return false;
 
   const isDeleted = (id: string | null) => id !== null && ledger.deletedIds.has(id);
   if (isDeleted(save.recordId)) return true;
   if (save.entityType === 'task' && writes.some(({ record }) => isDeleted(getPatientId(record)))) return true;
   if (save.entityType === 'patient' || save.entityType === 'referral') return false;
-  return writes.some(
-    ({ userId, record }) => userId !== save.userId && !listMarkers(record).includes(save.marker),
-  );
+  // The server sends no copy to a loser who may no longer see the record, so other users' edits count too.
+  const hasRivalEdit = writes
+    .slice(1)
+    .some(({ userId, record }) => userId !== save.userId && !listMarkers(record).includes(save.marker));
+  return writes[saveIndex]!.hasLost || hasRivalEdit;
 }
 
 export type Fate = 'stored' | 'needsAttention' | 'withdrawn' | 'superseded' | 'lost';

@@ -1,7 +1,7 @@
 // What the simulated users saved, and what the server answered.
 // Every save appends a unique marker to a text field of its record, so a lost save is a missing marker.
 import type { PushItem, PushResult } from '@/lib/api/syncApi';
-import type { EntityType, SyncedRecord } from '@/lib/records';
+import type { EntityType, Patient, SyncedRecord } from '@/lib/records';
 
 /** A referral's markers are its history entries, since nothing else of it can be edited. */
 export function listMarkers(record: SyncedRecord): string[] {
@@ -29,6 +29,8 @@ export interface Save {
 interface AcceptedWrite {
   userId: string;
   record: SyncedRecord;
+  /** The server answered with its own copy. */
+  hasLost: boolean;
 }
 
 export class Ledger {
@@ -72,14 +74,26 @@ export class Ledger {
       this.violations.push(`Item ${item.id} got a second, different result.`);
     this.itemsById.set(item.id, itemJson);
     this.resultsByItemId.set(item.id, resultJson);
-    if (isReplay || result.status !== 200) return;
+    if (isReplay) return;
 
     const payload = item.payload as SyncedRecord;
-    if (item.op === 'upsert') this.acceptedWrites.push({ userId, record: payload });
+    if (result.code === 'version_conflict' && 'version' in payload)
+      this.checkConflictHasCause(userId, payload);
+    if (result.status !== 200) return;
+    if (item.op === 'upsert')
+      this.acceptedWrites.push({ userId, record: payload, hasLost: Boolean(result.record) });
     else if (!result.record) this.deletedIds.add(payload.id);
   }
 
   listAcceptedWrites(recordId: string): AcceptedWrite[] {
     return this.acceptedWrites.filter(({ record }) => record.id === recordId);
+  }
+
+  /** One phone's successive edits must never conflict with each other. */
+  private checkConflictHasCause(userId: string, patient: Patient): void {
+    const missedWrites = this.listAcceptedWrites(patient.id).slice(patient.version);
+    if (missedWrites.every((write) => write.userId === userId)) {
+      this.violations.push(`Patient ${patient.id} conflicts with the same user's own edit.`);
+    }
   }
 }

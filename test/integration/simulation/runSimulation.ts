@@ -59,7 +59,7 @@ class Simulation implements Environment {
   }
 
   async interleaveSteps(phone: SimulatedPhone): Promise<void> {
-    if (this.random.flip(0.3)) await this.runAction(phone);
+    while (this.random.flip(0.35)) await this.runAction(phone);
     if (this.random.flip(0.15)) await this.runStep(this.pickPhone());
   }
 

@@ -13,7 +13,8 @@ import type { Workspace } from '@/lib/workspace';
 import { buildPatientDetails } from '@/test/factories';
 import { readPhoneRecordsOfType } from '@/test/integration/support/records';
 
-import { getOriginId, listMarkers, type Ledger } from './ledger';
+import { listMarkers, type Ledger } from './ledger';
+import { pickPhoneRecord } from './pickRecord';
 import type { Random } from './random';
 import type { SimulatedPhone } from './SimulatedPhone';
 
@@ -223,8 +224,6 @@ export async function runUserAction(
   const { workspace } = phone;
   const { user } = phone.account;
   const colleagues = phones.map(({ account }) => account.user).filter(({ orgId }) => orgId === user.orgId);
-  const knownIds = [...ledger.orgIdsByRecordId.keys()];
-  const getCreationIndex = (record: SyncedRecord) => knownIds.indexOf(getOriginId(record));
   const context: Context = {
     workspace,
     random,
@@ -234,13 +233,7 @@ export async function runUserAction(
       ({ entityType, recordId }) =>
         entityType === 'patient' && ledger.orgIdsByRecordId.get(recordId) !== user.orgId,
     )?.recordId,
-    // IDs are random, so a seed is repeatable only when it picks by order of creation.
-    pickRecord: async (entityType) =>
-      random.pick(
-        (await readPhoneRecordsOfType(workspace.database, entityType)).sort(
-          (first, second) => getCreationIndex(first) - getCreationIndex(second),
-        ),
-      ),
+    pickRecord: (entityType) => pickPhoneRecord(workspace, entityType, random, ledger),
     addSave: (entityType, record) => ledger.addSave(user, entityType, record),
   };
   try {
