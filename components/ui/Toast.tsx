@@ -10,8 +10,8 @@ import { useAnnouncement } from './useAnnouncement';
 
 const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 7000;
-/** Clears the tab bar and a screen's primary button. */
-const BOTTOM_OFFSET = 84;
+/** Clears the tab bar with the floating button, and a footer of two buttons. */
+const BOTTOM_OFFSET = 152;
 
 interface ToastOptions {
   message: string;

@@ -14,6 +14,8 @@ import { SCREENSHOT_SETTINGS } from './settings';
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 /** expo-checkbox renders this input only in a browser. The labelled card around it is the control. */
 const DECORATIVE_CHECKBOX = '[aria-hidden="true"]:has(> * > input[type="checkbox"])';
+/** Concerns a browser's keyboard focus. A phone's screen reader scrolls any scroll view. */
+const BROWSER_ONLY_RULES = ['scrollable-region-focusable'];
 const STABILITY_INTERVAL_MS = 300;
 const MAX_STABILITY_ATTEMPTS = 10;
 
@@ -40,6 +42,7 @@ async function findAccessibilityViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
     .exclude(DECORATIVE_CHECKBOX)
     .withTags(WCAG_TAGS)
+    .disableRules(BROWSER_ONLY_RULES)
     .analyze();
   return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
 }
