@@ -9,13 +9,8 @@ const MAX_PUSH_ITEM_COUNT = 500;
 
 export type Records = { [Type in EntityType]: RecordsByType[Type][] };
 
-/** Upserts `records` as a phone would, and throws unless the server accepts every one. */
-export async function pushRecords(
-  account: Account,
-  records: Partial<Records>,
-  sentAt: Date = new Date(),
-): Promise<void> {
-  const items = ENTITY_TYPES.flatMap((entityType) =>
+export function createPushItems(records: Partial<Records>): Schemas['PushRequest']['items'] {
+  return ENTITY_TYPES.flatMap((entityType) =>
     (records[entityType] ?? []).map((payload) => ({
       id: randomUUID(),
       entityType,
@@ -24,6 +19,15 @@ export async function pushRecords(
       updatedAt: payload.updatedAt,
     })),
   );
+}
+
+/** Upserts `records` as a phone would, and throws unless the server accepts every one. */
+export async function pushRecords(
+  account: Account,
+  records: Partial<Records>,
+  sentAt: Date = new Date(),
+): Promise<void> {
+  const items = createPushItems(records);
   for (let offset = 0; offset < items.length; offset += MAX_PUSH_ITEM_COUNT) {
     const body = { sentAt: sentAt.toISOString(), items: items.slice(offset, offset + MAX_PUSH_ITEM_COUNT) };
     const { results } = await unwrapResponse(account.client.POST('/sync/push', { body }));

@@ -68,6 +68,12 @@ export class ProcessGroup {
     }
   }
 
+  getProcessId(name: string): number {
+    const processId = this.children.get(name)?.pid;
+    if (processId === undefined) throw new Error(`Process "${name}" is not running.`);
+    return processId;
+  }
+
   /** Sends `signal` to the process and its descendants, and waits until they have ended. */
   async stop(name: string, signal: NodeJS.Signals = 'SIGTERM'): Promise<void> {
     const child = this.children.get(name);

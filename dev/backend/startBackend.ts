@@ -30,7 +30,7 @@ export interface Backend {
   stop: () => Promise<void>;
 }
 
-async function findFreePorts(): Promise<BackendPorts> {
+export async function findFreePorts(): Promise<BackendPorts> {
   const [api, live, smtp, inbox] = await Promise.all([
     findFreePort(),
     findFreePort(),

@@ -4,6 +4,7 @@ import { expect, type Browser, type Locator, type Page } from '@playwright/test'
 
 import type { Login } from '@/dev/testLogins';
 
+import { PREVIEW_URL } from './addresses';
 import { createTranslator, type Translate } from './translate';
 
 const DEFAULT_WIDTH = 360;
@@ -25,7 +26,7 @@ export class Phone {
     readonly page: Page,
     /** Returns the app's string for a key, in the language that the device locale selects. */
     readonly t: Translate,
-    private readonly startPath: string,
+    private readonly startUrl: string,
   ) {}
 
   static async open(browser: Browser, options: PhoneOptions = {}): Promise<Phone> {
@@ -38,14 +39,15 @@ export class Phone {
     });
     // Unanswered, so that editing a file does not reload a preview that Metro serves.
     await context.routeWebSocket(METRO_SOCKET_PATTERN, () => {});
-    const phone = new Phone(await context.newPage(), createTranslator(locale), `/?fontScale=${fontScale}`);
+    const startUrl = `${PREVIEW_URL}/?fontScale=${fontScale}`;
+    const phone = new Phone(await context.newPage(), createTranslator(locale), startUrl);
     await phone.restart();
     return phone;
   }
 
   /** Starts the app again with its stored data. The browser must be online to load it. */
   async restart(): Promise<void> {
-    await this.page.goto(this.startPath);
+    await this.page.goto(this.startUrl);
   }
 
   goOffline(): Promise<void> {
