@@ -1,9 +1,24 @@
-import english from '@/locales/en/index';
-
+/* eslint-disable @typescript-eslint/no-require-imports -- require() evaluates a file only when its language is used. */
 import type { Language } from './languages';
 
-export type Messages = typeof english;
+export type Messages = typeof import('@/locales/en.json');
+
+const MESSAGE_LOADERS: Record<Language, () => Messages> = {
+  en: () => require('@/locales/en.json'),
+  fr: () => require('@/locales/fr.json'),
+  sw: () => require('@/locales/sw.json'),
+  ha: () => require('@/locales/ha.json'),
+  yo: () => require('@/locales/yo.json'),
+  ig: () => require('@/locales/en.json'),
+  tw: () => require('@/locales/en.json'),
+  wo: () => require('@/locales/en.json'),
+  bm: () => require('@/locales/en.json'),
+  am: () => require('@/locales/am.json'),
+  zu: () => require('@/locales/en.json'),
+  so: () => require('@/locales/en.json'),
+  pt: () => require('@/locales/pt.json'),
+};
 
 export function loadMessages(language: Language): Messages {
-  return language === 'fr' ? { ...english, common: { ...english.common, continue: 'Continuer' } } : english;
+  return MESSAGE_LOADERS[language]();
 }
