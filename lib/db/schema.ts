@@ -49,8 +49,8 @@ export const patients = sqliteTable(
   (table) => [
     index('patients_by_name').on(table.active, table.searchName, table.id, table.shortCodeNumber),
     index('patients_by_chw').on(table.assignedChwId, table.active, table.searchName, table.id),
-    index('patients_by_area').on(table.area),
-    index('patients_by_creation').on(table.createdAt),
+    index('patients_by_area').on(table.area, table.householdHead),
+    index('patients_by_creator').on(table.createdBy, table.createdAt),
   ],
 );
 
@@ -77,7 +77,7 @@ export const screenings = sqliteTable(
   },
   (table) => [
     index('screenings_by_patient').on(table.patientId, table.performedAt),
-    index('screenings_by_performer').on(table.performedBy, table.performedAt),
+    index('screenings_by_performer').on(table.performedBy, table.enteredInError, table.performedAt),
     index('screenings_by_template').on(table.templateId, table.performedAt, table.patientId),
     index('screenings_by_urgency').on(table.urgency, table.performedAt),
   ],
@@ -103,6 +103,7 @@ export const referrals = sqliteTable(
     index('referrals_by_patient').on(table.patientId, table.createdAt),
     index('referrals_by_status').on(table.status, table.urgency, table.createdAt, table.id),
     index('referrals_by_update').on(table.updatedAt, table.id, table.status),
+    index('referrals_by_creator').on(table.createdBy, table.createdAt, table.status),
     index('referrals_by_screening').on(table.screeningId),
     index('referrals_by_facility').on(table.facilityId, table.status),
   ],

@@ -1,4 +1,4 @@
-import { differenceInCalendarMonths } from 'date-fns';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 
 import { addCalendarMonths, countDaysBetween, parseCalendarDate, type CalendarDate } from '@/lib/dates';
 

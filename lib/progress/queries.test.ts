@@ -4,7 +4,7 @@ import { buildPatient, buildReferral, buildScreening, buildTask } from '@/test/f
 import { createTestWorkspace, seedDatabase } from '@/test/workspace';
 
 import { readProgress } from './queries';
-import { createZonedDateResolver } from './zonedDates';
+import { createZonedDateResolver, listDayStarts } from './zonedDates';
 
 async function readFixtureProgress(userId: string, rangeDays: number) {
   const { database } = await createTestWorkspace();
@@ -44,4 +44,13 @@ test.each([
   ['Asia/Kathmandu', '2027-01-12T18:15:00.000Z', '2027-01-13'],
 ])('in %s, %s is on %s', (timeZone, instant, expectedDate) => {
   expect(createZonedDateResolver(timeZone)(instant)).toBe(expectedDate);
+});
+
+test.each([
+  ['Africa/Nairobi', ['2027-01-12', '2027-01-13'], ['2027-01-11T21:00:00.000Z', '2027-01-12T21:00:00.000Z']],
+  ['Atlantic/Cape_Verde', ['2027-01-01'], ['2027-01-01T01:00:00.000Z']],
+  ['Africa/Cairo', ['2024-04-26', '2024-04-27'], ['2024-04-25T22:00:00.000Z', '2024-04-26T21:00:00.000Z']],
+  ['Africa/Cairo', ['2024-10-31', '2024-11-01'], ['2024-10-30T21:00:00.000Z', '2024-10-31T22:00:00.000Z']],
+])('in %s, the days %j start at %j', (timeZone, dates, expectedStarts) => {
+  expect(listDayStarts(dates, timeZone)).toEqual(expectedStarts);
 });

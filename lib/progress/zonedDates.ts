@@ -1,24 +1,28 @@
 import type { CalendarDate, Instant } from '@/lib/dates';
 
-/** Every time zone's offset is a multiple of this interval, so an interval lies within one local date. */
+/** Every time zone's offset is a multiple of this interval, so every day starts at a multiple of it. */
 const OFFSET_STEP_MS = 15 * 60_000;
 
-/** Returns a function that gives an instant's date in `timeZone`. It caches, since `Intl` is slow on Hermes. */
-export function createZonedDateResolver(timeZone: string): (instant: Instant) => CalendarDate {
+/** Returns a function that gives an instant's date in `timeZone`. */
+export function createZonedDateResolver(timeZone: string): (instant: Instant | number) => CalendarDate {
   const dateFormat = new Intl.DateTimeFormat('en-US', {
     timeZone,
     year: 'numeric',
     month: '2-digit',
     day: '2-digit',
   });
-  const datesByInterval = new Map<number, CalendarDate>();
-  return (instant) => {
-    const timeMs = Date.parse(instant);
-    const intervalIndex = Math.floor(timeMs / OFFSET_STEP_MS);
-    const date =
-      datesByInterval.get(intervalIndex) ??
-      dateFormat.format(timeMs).replace(/(\d+)\/(\d+)\/(\d+)/, '$3-$1-$2');
-    datesByInterval.set(intervalIndex, date);
-    return date;
-  };
+  return (instant) => dateFormat.format(new Date(instant)).replace(/(\d+)\/(\d+)\/(\d+)/, '$3-$1-$2');
+}
+
+/** Returns the first instant of each of `dates` in `timeZone`. */
+export function listDayStarts(dates: CalendarDate[], timeZone: string): Instant[] {
+  const getZonedDate = createZonedDateResolver(timeZone);
+  // `Intl` is slow on Hermes. Each search starts from the previous day's offset, so it takes two calls.
+  let offsetMs = 0;
+  return dates.map((date) => {
+    const utcStartMs = Date.parse(date);
+    while (getZonedDate(utcStartMs + offsetMs) < date) offsetMs += OFFSET_STEP_MS;
+    while (getZonedDate(utcStartMs + offsetMs - OFFSET_STEP_MS) >= date) offsetMs -= OFFSET_STEP_MS;
+    return new Date(utcStartMs + offsetMs).toISOString();
+  });
 }

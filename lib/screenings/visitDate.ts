@@ -1,4 +1,4 @@
-import { setHours } from 'date-fns';
+import { setHours } from 'date-fns/setHours';
 
 import { parseCalendarDate, toCalendarDate, type CalendarDate, type Instant } from '@/lib/dates';
 

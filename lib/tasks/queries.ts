@@ -1,4 +1,18 @@
-import { and, asc, desc, eq, getTableColumns, gt, gte, lt, lte, ne, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  asc,
+  desc,
+  eq,
+  getTableColumns,
+  gt,
+  gte,
+  inArray,
+  lt,
+  lte,
+  ne,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 
 import { addCalendarDays, parseCalendarDate, type CalendarDate } from '@/lib/dates';
 import type { Reader } from '@/lib/db/database';
@@ -49,11 +63,19 @@ function selectTaskItems(reader: Reader) {
 }
 
 async function readTaskGroup(reader: Reader, condition: SQL | undefined): Promise<TaskGroup> {
+  const order = [desc(urgencyRankColumn), tasks.dueDate, tasks.createdAt, tasks.id];
+  // Sorting the IDs first spares the join to patients for the tasks beyond the limit.
+  const firstIds = reader
+    .select({ id: tasks.id })
+    .from(tasks)
+    .leftJoin(referrals, eq(referrals.id, tasks.referralId))
+    .where(condition)
+    .orderBy(...order)
+    .limit(TASK_GROUP_LIMIT);
   return {
     items: await selectTaskItems(reader)
-      .where(condition)
-      .orderBy(desc(urgencyRankColumn), tasks.dueDate, tasks.createdAt, tasks.id)
-      .limit(TASK_GROUP_LIMIT),
+      .where(inArray(tasks.id, firstIds))
+      .orderBy(...order),
     totalCount: await reader.$count(tasks, condition),
   };
 }

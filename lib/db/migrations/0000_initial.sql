@@ -72,8 +72,8 @@ CREATE TABLE `patients` (
 --> statement-breakpoint
 CREATE INDEX `patients_by_name` ON `patients` (`active`,`search_name`,`id`,`short_code_number`);--> statement-breakpoint
 CREATE INDEX `patients_by_chw` ON `patients` (`assigned_chw_id`,`active`,`search_name`,`id`);--> statement-breakpoint
-CREATE INDEX `patients_by_area` ON `patients` (`area`);--> statement-breakpoint
-CREATE INDEX `patients_by_creation` ON `patients` (`created_at`);--> statement-breakpoint
+CREATE INDEX `patients_by_area` ON `patients` (`area`,`household_head`);--> statement-breakpoint
+CREATE INDEX `patients_by_creator` ON `patients` (`created_by`,`created_at`);--> statement-breakpoint
 CREATE TABLE `referrals` (
 	`id` text PRIMARY KEY NOT NULL,
 	`patient_id` text NOT NULL,
@@ -92,6 +92,7 @@ CREATE TABLE `referrals` (
 CREATE INDEX `referrals_by_patient` ON `referrals` (`patient_id`,`created_at`);--> statement-breakpoint
 CREATE INDEX `referrals_by_status` ON `referrals` (`status`,`urgency`,`created_at`,`id`);--> statement-breakpoint
 CREATE INDEX `referrals_by_update` ON `referrals` (`updated_at`,`id`,`status`);--> statement-breakpoint
+CREATE INDEX `referrals_by_creator` ON `referrals` (`created_by`,`created_at`,`status`);--> statement-breakpoint
 CREATE INDEX `referrals_by_screening` ON `referrals` (`screening_id`);--> statement-breakpoint
 CREATE INDEX `referrals_by_facility` ON `referrals` (`facility_id`,`status`);--> statement-breakpoint
 CREATE TABLE `screenings` (
@@ -110,7 +111,7 @@ CREATE TABLE `screenings` (
 );
 --> statement-breakpoint
 CREATE INDEX `screenings_by_patient` ON `screenings` (`patient_id`,`performed_at`);--> statement-breakpoint
-CREATE INDEX `screenings_by_performer` ON `screenings` (`performed_by`,`performed_at`);--> statement-breakpoint
+CREATE INDEX `screenings_by_performer` ON `screenings` (`performed_by`,`entered_in_error`,`performed_at`);--> statement-breakpoint
 CREATE INDEX `screenings_by_template` ON `screenings` (`template_id`,`performed_at`,`patient_id`);--> statement-breakpoint
 CREATE INDEX `screenings_by_urgency` ON `screenings` (`urgency`,`performed_at`);--> statement-breakpoint
 CREATE TABLE `sync_state` (
