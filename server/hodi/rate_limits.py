@@ -4,15 +4,14 @@ import hashlib
 import logging
 import math
 import time
-from collections.abc import Iterator
-from contextlib import contextmanager
+from collections.abc import Callable
 from dataclasses import dataclass
 from ipaddress import IPv6Address, IPv6Network, ip_address
 
 from flask import Flask, current_app, request
 from limits import RateLimitItem, RateLimitItemPerMinute
-from limits.storage import RedisStorage
-from limits.strategies import FixedWindowRateLimiter
+from limits.storage import MemoryStorage, RedisStorage
+from limits.strategies import FixedWindowRateLimiter, RateLimiter
 from redis import RedisError
 
 from hodi.config import Settings, get_settings
@@ -27,6 +26,8 @@ class RateLimit:
     request_count: int
     window_minutes: int
 
+
+SubjectByLimit = dict[RateLimit, str]
 
 # The limits per address are high because a training puts 50 or more phones behind one address.
 LOGIN_PER_ADDRESS = RateLimit("login-address", 600, 15)
@@ -47,28 +48,16 @@ def init_rate_limits(app: Flask, settings: Settings) -> None:
         key_prefix=f"{settings.redis_key_prefix}rate-limit",
     )
     app.extensions["rate_limiter"] = FixedWindowRateLimiter(storage)
+    app.extensions["local_rate_limiter"] = FixedWindowRateLimiter(MemoryStorage())
 
 
-def enforce_rate_limits(subject_by_limit: dict[RateLimit, str]) -> None:
+def enforce_rate_limits(subject_by_limit: SubjectByLimit) -> None:
     """Count this request against each limit in order, and raise 429 at the first one exceeded."""
-    with use_limiter() as limiter:
-        for limit, subject in subject_by_limit.items():
-            item, key = build_limit_item(limit), hash_subject(subject)
-            if not limiter.hit(item, key):
-                reset_time = limiter.get_window_stats(item, key).reset_time
-                retry_seconds = max(1, math.ceil(reset_time - time.time()))
-                raise ApiError(
-                    429,
-                    ErrorCode.RATE_LIMITED,
-                    f"Too many requests. Retry in {retry_seconds} seconds.",
-                    headers={"Retry-After": str(retry_seconds)},
-                )
+    run_with_limiter(count_request, subject_by_limit)
 
 
-def clear_rate_limits(subject_by_limit: dict[RateLimit, str]) -> None:
-    with use_limiter() as limiter:
-        for limit, subject in subject_by_limit.items():
-            limiter.clear(build_limit_item(limit), hash_subject(subject))
+def clear_rate_limits(subject_by_limit: SubjectByLimit) -> None:
+    run_with_limiter(clear_counters, subject_by_limit)
 
 
 def get_client_address() -> str:
@@ -82,13 +71,34 @@ def get_client_address() -> str:
     return str(address)
 
 
-@contextmanager
-def use_limiter() -> Iterator[FixedWindowRateLimiter]:
-    """Skip the rest of the block when Redis is down, since sign-in must still work."""
+def run_with_limiter(
+    operation: Callable[[RateLimiter, SubjectByLimit], None], subject_by_limit: SubjectByLimit
+) -> None:
+    """While Redis is down, use this process's own counters, since sign-in must still work."""
     try:
-        yield current_app.extensions["rate_limiter"]
+        operation(current_app.extensions["rate_limiter"], subject_by_limit)
     except RedisError:
-        logger.error("Redis is unavailable: rate limits are not enforced.")
+        logger.error("Redis is unavailable: rate limits are counted per process.")
+        operation(current_app.extensions["local_rate_limiter"], subject_by_limit)
+
+
+def count_request(limiter: RateLimiter, subject_by_limit: SubjectByLimit) -> None:
+    for limit, subject in subject_by_limit.items():
+        item, key = build_limit_item(limit), hash_subject(subject)
+        if not limiter.hit(item, key):
+            reset_time = limiter.get_window_stats(item, key).reset_time
+            retry_seconds = max(1, math.ceil(reset_time - time.time()))
+            raise ApiError(
+                429,
+                ErrorCode.RATE_LIMITED,
+                f"Too many requests. Retry in {retry_seconds} seconds.",
+                headers={"Retry-After": str(retry_seconds)},
+            )
+
+
+def clear_counters(limiter: RateLimiter, subject_by_limit: SubjectByLimit) -> None:
+    for limit, subject in subject_by_limit.items():
+        limiter.clear(build_limit_item(limit), hash_subject(subject))
 
 
 def build_limit_item(limit: RateLimit) -> RateLimitItem:

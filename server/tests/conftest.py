@@ -1,7 +1,9 @@
 """Tests run through HTTP against real PostgreSQL, in a database that the migrations build."""
 
 import os
-from contextlib import contextmanager
+import subprocess
+import sys
+from contextlib import ExitStack, contextmanager
 from pathlib import Path
 from uuid import uuid4
 
@@ -13,6 +15,7 @@ from sqlalchemy import NullPool, create_engine, event, text
 from sqlalchemy.orm import Session
 
 from hodi.app import create_app
+from hodi.auth.passwords import PASSWORD_CONTEXT
 from hodi.config import Settings
 from hodi.db import build_engine_url, db
 from hodi.models import metadata
@@ -22,7 +25,10 @@ SERVER_URL = build_engine_url(
     os.environ.get("DATABASE_URL", "postgresql://postgres@127.0.0.1:5432/postgres")
 )
 REDIS_URL = os.environ.get("REDIS_URL", "redis://127.0.0.1:6379/0")
-PYPROJECT_PATH = Path(__file__).parent.parent / "pyproject.toml"
+SERVER_DIRECTORY = Path(__file__).parent.parent
+DELETE_ALL_ROWS = ";".join(
+    f"DELETE FROM {table.name}" for table in reversed(metadata.sorted_tables)
+)
 
 
 def execute_on_server(statement):
@@ -38,7 +44,7 @@ def alembic_config():
     execute_on_server(f"CREATE DATABASE {name}")
     execute_on_server(f"ALTER DATABASE {name} SET synchronous_commit = off")
     url = SERVER_URL.set(database=name).render_as_string(hide_password=False)
-    yield Config(toml_file=PYPROJECT_PATH, attributes={"database_url": url})
+    yield Config(toml_file=SERVER_DIRECTORY / "pyproject.toml", attributes={"database_url": url})
     execute_on_server(f"DROP DATABASE {name} WITH (FORCE)")
 
 
@@ -59,39 +65,75 @@ def engine(database_url):
 def session(engine):
     """A session apart from the app's, to arrange and inspect rows. Tables start empty."""
     with engine.begin() as connection:
-        for table in reversed(metadata.sorted_tables):
-            connection.execute(table.delete())
+        connection.exec_driver_sql(DELETE_ALL_ROWS)
     autocommit_engine = engine.execution_options(isolation_level="AUTOCOMMIT")
     with Session(autocommit_engine, expire_on_commit=False) as session:
         yield session
 
 
-@pytest.fixture
-def redis_key_prefix():
-    prefix = f"hodi-test-{uuid4().hex}:"
-    yield prefix
-    with Redis.from_url(REDIS_URL) as redis:
-        for key in redis.scan_iter(f"{prefix}*", count=10_000):
-            redis.delete(key)
+@pytest.fixture(scope="session", autouse=True)
+def production_password_context():
+    """Lower the hashing cost for all tests, and return a context with the original cost."""
+    production_context = PASSWORD_CONTEXT.copy()
+    PASSWORD_CONTEXT.update(argon2__memory_cost=8, argon2__rounds=1)
+    return production_context
 
 
-@pytest.fixture
-def settings(database_url, redis_key_prefix):
+@pytest.fixture(scope="session")
+def default_settings(database_url):
     return Settings(
         database_url=database_url,
         redis_url=REDIS_URL,
-        redis_key_prefix=redis_key_prefix,
+        redis_key_prefix=f"hodi-test-{uuid4().hex}:",
         secret_key="a-secret-key-for-the-test-suite-only",
     )
 
 
+@pytest.fixture(scope="session")
+def redis():
+    with Redis.from_url(REDIS_URL) as redis:
+        yield redis
+
+
 @pytest.fixture
-def app(settings, session):
-    app = create_app(settings)
-    app.testing = True
-    yield app
+def settings(default_settings, redis):
+    """A copy that a test may change. A value that create_app reads needs `create_new_app`."""
+    yield default_settings.model_copy()
+    for key in redis.scan_iter(f"{default_settings.redis_key_prefix}*", count=10_000):
+        redis.delete(key)
+
+
+def dispose_engine(app):
     with app.app_context():
         db.engine.dispose()
+
+
+@pytest.fixture(scope="session")
+def shared_app(default_settings):
+    """One app for all tests, since a new one compiles every route and SQL statement again."""
+    app = create_app(default_settings)
+    app.testing = True
+    yield app
+    dispose_engine(app)
+
+
+@pytest.fixture
+def app(shared_app, settings, session):
+    shared_app.extensions["settings"] = settings
+    return shared_app
+
+
+@pytest.fixture
+def create_new_app(settings, session):
+    """Return a function that creates another app. Its keyword arguments override `settings`."""
+    with ExitStack() as cleanup:
+
+        def create_with_overrides(**overrides):
+            app = create_app(settings.model_copy(update=overrides))
+            cleanup.callback(dispose_engine, app)
+            return app
+
+        yield create_with_overrides
 
 
 @pytest.fixture
@@ -132,6 +174,16 @@ def foreign_admin(factory):
 
 
 @pytest.fixture
+def patient(factory, chw):
+    return factory.create_patient(chw)
+
+
+@pytest.fixture
+def facility(factory, organization):
+    return factory.create_facility(organization)
+
+
+@pytest.fixture
 def admin_client(factory, admin):
     return factory.create_client(admin)
 
@@ -158,3 +210,26 @@ def capture_statements(app):
         event.remove(app_engine, "before_cursor_execute", record_statement)
 
     return capture
+
+
+@pytest.fixture
+def start_process(settings):
+    """Return a function that runs a Python module with `settings` as its environment."""
+    processes = []
+
+    def start_module(*arguments, **options):
+        environment = {name.upper(): str(value) for name, value in settings}
+        environment["SECRET_KEY"] = settings.secret_key.get_secret_value()
+        process = subprocess.Popen(
+            [sys.executable, "-m", *arguments],
+            cwd=SERVER_DIRECTORY,
+            env=os.environ | environment,
+            **options,
+        )
+        processes.append(process)
+        return process
+
+    yield start_module
+    for process in processes:
+        process.terminate()
+        process.communicate()

@@ -22,6 +22,8 @@ from hodi.errors import ErrorCode, convert_validation_error, create_field_error
 
 # PostgreSQL stores neither NUL nor a lone surrogate.
 UNSTORABLE_CHARACTERS = re.compile("[\x00\ud800-\udfff]")
+# Zero-width spaces and direction marks, which pasted text carries.
+INVISIBLE_CHARACTERS = re.compile("[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]")
 
 
 class Schema(BaseModel):
@@ -50,7 +52,13 @@ def normalize_text(value: Any) -> Any:
         return value
     if UNSTORABLE_CHARACTERS.search(value):
         raise create_field_error(ErrorCode.INVALID_VALUE)
-    return unicodedata.normalize("NFC", value).strip()
+    return unicodedata.normalize("NFC", INVISIBLE_CHARACTERS.sub("", value)).strip()
+
+
+def normalize_line(value: Any) -> Any:
+    """Also replace each run of whitespace, line breaks included, with one space."""
+    text = normalize_text(value)
+    return " ".join(text.split()) if isinstance(text, str) else text
 
 
 def normalize_optional_text(value: Any) -> Any:
@@ -66,13 +74,14 @@ def normalize_instant(instant: datetime) -> datetime:
     return truncate_to_milliseconds(utc_instant)
 
 
-# Place these last in Annotated[...], so that length constraints see the normalized text.
+# Put these last in Annotated[...], so that length constraints see the normalized text.
 NORMALIZED = BeforeValidator(normalize_text)
+SINGLE_LINE = BeforeValidator(normalize_line)
 BLANK_AS_NONE = BeforeValidator(normalize_optional_text)
 
 Text = Annotated[str, NORMALIZED]
-Text60 = Annotated[str, StringConstraints(min_length=1, max_length=60), NORMALIZED]
-Text100 = Annotated[str, StringConstraints(min_length=1, max_length=100), NORMALIZED]
+Text60 = Annotated[str, StringConstraints(min_length=1, max_length=60), SINGLE_LINE]
+Text100 = Annotated[str, StringConstraints(min_length=1, max_length=100), SINGLE_LINE]
 Text500 = Annotated[str, StringConstraints(min_length=1, max_length=500), NORMALIZED]
 OptionalText100 = Annotated[Text100 | None, BLANK_AS_NONE]
 OptionalText500 = Annotated[Text500 | None, BLANK_AS_NONE]

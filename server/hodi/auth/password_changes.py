@@ -45,18 +45,18 @@ def issue_admin_reset_code(actor: Actor, user_id: UUID) -> ResetCode:
 
 
 def redeem_reset_code(request: ResetPasswordRequest) -> Session:
-    # The row lock makes the second of two concurrent requests find the code deleted.
+    # Locking the user first makes the second of two concurrent resets find its code deleted.
+    user_query = select(User).where(User.email == request.email).with_for_update(key_share=True)
+    user = db.session.scalar(user_query)
     reset_code = db.session.scalar(
         select(PasswordResetCode)
         .join(User, User.id == PasswordResetCode.user_id)
         .where(User.email == request.email, PasswordResetCode.code_hash == hash_code(request.code))
-        .with_for_update(of=PasswordResetCode)
     )
-    if reset_code is None:
+    if user is None or reset_code is None:
         raise ApiError(401, ErrorCode.INVALID_CODE, "The code is not valid for this email.")
     if reset_code.expires_at <= get_now():
         raise ApiError(401, ErrorCode.CODE_EXPIRED, "The reset code has expired.")
-    user = db.session.get_one(User, reset_code.user_id)
     ensure_active(user)
     store_password(user, request.password)
     session = start_session(user)

@@ -26,7 +26,7 @@ from hodi.screenings.models import Screening
 from hodi.tasks.models import Task
 from hodi.tenancy import get_tenant_record, scope_to_tenant
 
-SHORT_CODE_PREFIX = re.compile(r"\bpt[ -]*(?=\d)")
+SHORT_CODE_PREFIX = re.compile(r"\bpt ?(?=\d)")
 STATUSES_BY_STATE = {"open": ["open", "received"], "closed": ["completed", "cancelled"]}
 
 
@@ -38,7 +38,7 @@ def match_word(word: str) -> ColumnElement[bool]:
 
 def match_search(search: str) -> ColumnElement[bool]:
     """Require each word of `search` to be a part of a name, or the number of the short code."""
-    words = SHORT_CODE_PREFIX.sub("", fold_text(search)).replace("-", " ").split()
+    words = SHORT_CODE_PREFIX.sub("", fold_text(search)).split()
     return and_(true(), *map(match_word, words))
 
 

@@ -5,8 +5,8 @@ from datetime import datetime
 from zoneinfo import ZoneInfo
 
 # A spreadsheet evaluates a cell that starts with one of these characters. In French and Portuguese
-# locales it also starts a new cell at a semicolon.
-_FORMULA_START = re.compile(r"(?:^|(?<=;))(?=\s*[=+\-@])")
+# locales it also starts a new cell at a semicolon, and so misses the quotes around a line break.
+_FORMULA_START = re.compile(r'(?:^|(?<=[;\r\n]))(?=(?:[^\S\r\n]|")*[=+\-@])')
 
 
 def escape_text(text: str | None) -> str:
@@ -14,7 +14,7 @@ def escape_text(text: str | None) -> str:
     if not text:
         return ""
     # Most cells pass this test, which costs a fraction of the regular expression.
-    if text[0].isalnum() and ";" not in text:
+    if text[0].isalnum() and ";" not in text and text.isprintable():
         return text
     return _FORMULA_START.sub("'", text)
 

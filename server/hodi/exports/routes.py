@@ -24,7 +24,6 @@ def create_file_response(export: Export, gzip_chunks: Iterable[bytes]) -> Respon
     if accepts_gzip:
         response.content_encoding = "gzip"
     response.headers.set("Content-Disposition", "attachment", filename=export.file_name)
-    response.cache_control.no_store = True
     return response
 
 

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import Field, StringConstraints
 
-from hodi.api.schema import NORMALIZED, Instant, Schema, Text60, Text100
+from hodi.api.schema import SINGLE_LINE, Instant, Schema, Text60, Text100
 
 
 class Facility(Schema):
@@ -21,6 +21,6 @@ class FacilityPayload(Schema):
 
     name: Text100
     type: Text60
-    area: Annotated[str, StringConstraints(max_length=100), NORMALIZED]
+    area: Annotated[str, StringConstraints(max_length=100), SINGLE_LINE]
     archived: bool = False
     receiver_ids: Annotated[list[UUID], Field(max_length=1_000)] = []

@@ -1,22 +1,23 @@
 import re
+import unicodedata
 from datetime import date
 from typing import Annotated, Any
 from uuid import UUID
 
 from pydantic import BeforeValidator, Field, field_validator
 
-from hodi.api.schema import Instant, OptionalText100, Schema, Text60, Text100
+from hodi.api.schema import Instant, OptionalText100, Schema, Text60, Text100, normalize_text
 from hodi.errors import ErrorCode, create_field_error
 from hodi.patients.models import Sex
 
-PHONE_SEPARATORS = re.compile(r"[\s().\-‐‑–]")
+PHONE_SEPARATORS = re.compile(r"[\s().\-\u2010-\u2015]")
 PHONE_PATTERN = re.compile(r"\+?[0-9]{7,15}")
 
 
 def normalize_phone(value: Any) -> Any:
     if not isinstance(value, str):
         return value
-    phone = PHONE_SEPARATORS.sub("", value)
+    phone = PHONE_SEPARATORS.sub("", unicodedata.normalize("NFKC", normalize_text(value)))
     if phone and not PHONE_PATTERN.fullmatch(phone):
         raise create_field_error(ErrorCode.INVALID_PHONE)
     return phone or None

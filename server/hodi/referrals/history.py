@@ -29,11 +29,18 @@ def check_history_ends(history: Sequence[HistoryEntryPayload], status: ReferralS
         raise create_transition_error(f"history must start with open and end with {status}.")
 
 
-def check_history_step(history: Sequence[HistoryEntryPayload], index: int) -> None:
-    """Check the entry at `index` against the one that its author saw before it."""
-    previous_status, entry = history[index - 1].status, history[index]
-    if entry.status not in NEXT_STATUSES[previous_status]:
-        raise create_transition_error(f"status cannot go from {previous_status} to {entry.status}.")
+def check_history_step(
+    history: Sequence[HistoryEntryPayload], index: int, *, may_be_merged: bool
+) -> None:
+    """Check the entry at `index` against the one that its author saw before it.
+
+    That is the previous entry or, if `may_be_merged` from concurrent edits, any earlier one.
+    """
+    entry, previous_entry = history[index], history[index - 1]
+    predecessors = history[:index] if may_be_merged else [previous_entry]
+    if not any(entry.status in NEXT_STATUSES[earlier.status] for earlier in predecessors):
+        message = f"status cannot go from {previous_entry.status} to {entry.status}."
+        raise create_transition_error(message)
     if entry.status == "cancelled" and entry.note is None:
         raise create_validation_error({f"history.{index}.note": ErrorCode.REQUIRED})
 

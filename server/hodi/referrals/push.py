@@ -41,8 +41,7 @@ def list_new_steps(
         if {(entry.status, str(entry.by)), (entry.status, step["by"])} & stored_keys:
             continue
         # A history that a restore lost may already hold merged, concurrent entries.
-        if not batch.predates_restore(entry.at):
-            check_history_step(payload.history, index)
+        check_history_step(payload.history, index, may_be_merged=batch.predates_restore(entry.at))
         new_steps.append(step)
     return new_steps
 

@@ -62,8 +62,9 @@ class PushBatch:
     summary_patient_ids: set[UUID] = field(default_factory=set)
 
     @cached_property
-    def member_ids(self) -> set[UUID]:
-        return set(db.session.scalars(scope_to_tenant(select(User.id), User, self.actor.org_id)))
+    def restored_user_ids(self) -> set[UUID]:
+        query = select(User.id).where(User.created_at <= self.actor.organization.restored_at)
+        return set(db.session.scalars(scope_to_tenant(query, User, self.actor.org_id)))
 
     def is_admin_or_among(self, user_ids: Collection[UUID]) -> bool:
         return self.actor.is_admin or self.actor.user_id in user_ids
@@ -83,7 +84,11 @@ class PushBatch:
 
     def resolve_author(self, claimed_id: UUID | None, authored_at: datetime) -> UUID:
         """The sender is the author, except of work that a restore lost and a colleague re-sends."""
-        if claimed_id and self.predates_restore(authored_at) and claimed_id in self.member_ids:
+        if (
+            claimed_id
+            and self.predates_restore(authored_at)
+            and claimed_id in self.restored_user_ids
+        ):
             return claimed_id
         return self.actor.user_id
 

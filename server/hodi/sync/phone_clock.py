@@ -13,9 +13,12 @@ class PhoneClock:
     now: datetime
 
     def correct_instant(self, instant: datetime) -> datetime:
-        """Move a future `instant` back by the phone's skew, then cap it at now."""
+        """Move a future `instant` back by the phone's skew, and keep it between 1970 and now.
+
+        The lower bound keeps the reports' time zone conversions inside the range of `datetime`.
+        """
         if instant <= self.now:
-            return instant
+            return max(instant, UNIX_EPOCH)
         age = max(self.sent_at - instant, timedelta(0))
         return self.now - min(age, self.now - UNIX_EPOCH)
 

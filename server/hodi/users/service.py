@@ -58,10 +58,12 @@ def deactivate_user(actor: Actor, user_id: UUID) -> None:
 
 
 def reactivate_user(actor: Actor, user_id: UUID) -> None:
+    """Revoke the earlier sessions, which were kept so that a phone learns of the deactivation."""
     user = lock_user(actor, user_id)
     if user.status == "active":
         return
     user.status = "active"
+    delete_sessions(user)
     record_activity(actor.user, "status_changed", "user", user.id, status=user.status)
     commit_user_change(user)
 

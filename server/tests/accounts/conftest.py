@@ -1,10 +1,6 @@
-import os
 import socket
-import subprocess
-import sys
 from datetime import timedelta
 from email import message_from_bytes, policy
-from pathlib import Path
 from queue import Queue
 
 import pytest
@@ -13,8 +9,6 @@ from aiosmtpd.controller import Controller
 from hodi.auth.passwords import hash_password
 from hodi.clock import get_now
 from tests.accounts.helpers import EMAIL, PASSWORD, get_free_port
-
-SERVER_DIRECTORY = Path(__file__).parents[2]
 
 
 @pytest.fixture
@@ -55,26 +49,3 @@ def inbox(settings):
     settings.smtp_security = "none"
     yield controller.handler.messages
     controller.stop()
-
-
-@pytest.fixture
-def start_process(settings):
-    """Return a function that runs a Python module with `settings` as its environment."""
-    processes = []
-
-    def start_module(*arguments, **options):
-        environment = {name.upper(): str(value) for name, value in settings}
-        environment["SECRET_KEY"] = settings.secret_key.get_secret_value()
-        process = subprocess.Popen(
-            [sys.executable, "-m", *arguments],
-            cwd=SERVER_DIRECTORY,
-            env=os.environ | environment,
-            **options,
-        )
-        processes.append(process)
-        return process
-
-    yield start_module
-    for process in processes:
-        process.terminate()
-        process.communicate()

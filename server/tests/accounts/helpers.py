@@ -31,6 +31,11 @@ def log_in(client, **overrides):
     return client.post("/auth/login", json={"email": EMAIL, "password": PASSWORD} | overrides)
 
 
+def fail_sign_ins(client, attempt_count, email=EMAIL):
+    for _ in range(attempt_count):
+        assert log_in(client, email=email, password="incorrect").status_code == 401
+
+
 def refresh_session(client, tokens):
     return client.post("/auth/refresh", json={"refreshToken": tokens["refreshToken"]})
 

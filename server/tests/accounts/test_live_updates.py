@@ -2,7 +2,6 @@
 
 import json
 import socket
-import time
 from contextlib import ExitStack, closing
 
 import pytest
@@ -10,8 +9,8 @@ from websocket import create_connection
 
 from hodi.auth.tokens import verify_access_token
 from hodi.live.publisher import get_channel_name, publish_change
+from tests.processes import TIMEOUT_SECONDS, wait_until
 
-TIMEOUT_SECONDS = 60
 # Packet prefixes of the Socket.IO protocol.
 CONNECT, EVENT, CONNECT_ERROR = "40", "42", "44"
 
@@ -70,17 +69,11 @@ def get_session_id(client):
         return verify_access_token(get_token(client)).session_id
 
 
-def wait_until_subscribed(app, settings):
-    deadline = time.monotonic() + TIMEOUT_SECONDS
-    while app.extensions["redis"].pubsub_numsub(get_channel_name(settings))[0][1] == 0:
-        assert time.monotonic() < deadline
-
-
 def test_a_change_reaches_the_socket_without_data(
-    app, settings, open_socket, admin_client, chw_client
+    redis, settings, open_socket, admin_client, chw_client
 ):
     connection, _ = open_socket({"token": get_token(admin_client)})
-    wait_until_subscribed(app, settings)
+    wait_until(lambda: redis.pubsub_numsub(get_channel_name(settings))[0][1] > 0)
 
     chw_client.patch("/me", json={"fullName": "Amina Okoth"})
 

@@ -12,9 +12,7 @@ from tests.accounts.helpers import (
     get_error,
     reset_password,
 )
-
-WORKER_COMMAND = ("celery", "--app", "hodi.jobs.worker", "worker", "--pool", "solo")
-TIMEOUT_SECONDS = 60
+from tests.processes import TIMEOUT_SECONDS, WORKER_COMMAND
 
 
 @pytest.fixture

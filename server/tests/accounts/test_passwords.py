@@ -136,3 +136,14 @@ def test_a_change_revokes_reset_codes(client, user_client, code):
     change_password(user_client)
 
     assert get_error(reset_password(client, code)) == (401, "invalid_code")
+
+
+def test_two_codes_redeemed_concurrently_reset_the_password_once(app, admin_client, user):
+    codes = [admin_client.post(f"/users/{user.id}/reset-code").json["code"] for _ in range(2)]
+
+    statuses = send_concurrently(
+        lambda: reset_password(app.test_client(), codes[0]),
+        lambda: reset_password(app.test_client(), codes[1]),
+    )
+
+    assert statuses == [200, 401]

@@ -1,12 +1,13 @@
 import pytest
 
-from hodi.app import create_app
 from hodi.auth.passwords import hash_password
 from tests.accounts.helpers import (
     EMAIL,
+    NEW_PASSWORD,
     PASSWORD,
     accept_invite,
     create_invite,
+    fail_sign_ins,
     get_error,
     log_in,
     register_organization,
@@ -18,11 +19,6 @@ def create_client_at(app, address, forwarded_for=""):
     client = app.test_client()
     client.environ_base |= {"REMOTE_ADDR": address, "HTTP_X_FORWARDED_FOR": forwarded_for}
     return client
-
-
-def fail_sign_ins(client, attempt_count, email=EMAIL):
-    for _ in range(attempt_count):
-        assert log_in(client, email=email, password="incorrect").status_code == 401
 
 
 @pytest.mark.parametrize("email", [EMAIL, "nobody@example.org"])
@@ -45,10 +41,10 @@ def test_a_sign_in_clears_the_failure_count(client, user):
     assert log_in(client).status_code == 200
 
 
-def test_limits_are_shared_between_app_instances(client, settings, user):
+def test_limits_are_shared_between_app_instances(client, create_new_app, user):
     fail_sign_ins(client, 10)
 
-    assert log_in(create_app(settings).test_client()).status_code == 429
+    assert log_in(create_new_app().test_client()).status_code == 429
 
 
 def test_failures_at_one_address_do_not_block_another(app, user):
@@ -85,8 +81,8 @@ def test_forwarded_for_is_ignored_without_a_trusted_proxy(app, user):
     assert log_in(create_client_at(app, "192.0.2.1", "198.51.100.2")).status_code == 429
 
 
-def test_a_trusted_proxy_supplies_the_address(settings, user):
-    app = create_app(settings.model_copy(update={"trusted_proxy_count": 1}))
+def test_a_trusted_proxy_supplies_the_address(create_new_app, user):
+    app = create_new_app(trusted_proxy_count=1)
     fail_sign_ins(create_client_at(app, "192.0.2.1", "198.51.100.1"), 10)
 
     assert log_in(create_client_at(app, "192.0.2.1", "198.51.100.2")).status_code == 200
@@ -94,6 +90,19 @@ def test_a_trusted_proxy_supplies_the_address(settings, user):
 
 def request_reset_mail(client, index):
     return client.post("/auth/forgot-password", json={"email": EMAIL})
+
+
+def request_reset_mail_for_new_email(client, index):
+    return client.post("/auth/forgot-password", json={"email": f"chw{index}@example.org"})
+
+
+def log_in_with_new_email(client, index):
+    return log_in(client, email=f"chw{index}@example.org")
+
+
+def request_password_change(client, index):
+    body = {"currentPassword": "incorrect", "newPassword": NEW_PASSWORD}
+    return client.post("/auth/change-password", json=body)
 
 
 def request_registration(client, index):
@@ -113,12 +122,20 @@ def enter_unknown_code(client, index):
     ("send_request", "allowed_count"),
     [
         (request_reset_mail, 5),
+        (request_reset_mail_for_new_email, 150),
+        (log_in_with_new_email, 600),
+        (request_password_change, 10),
         (request_registration, 10),
         (request_invite, 200),
         (enter_unknown_code, 300),
     ],
 )
-def test_a_route_is_limited_after_its_allowed_count(admin_client, send_request, allowed_count):
+def test_a_route_is_limited_after_its_allowed_count(
+    factory, organization, send_request, allowed_count
+):
+    admin = factory.create_user(organization, role="admin", password_hash=hash_password(PASSWORD))
+    admin_client = factory.create_client(admin)
+
     statuses = [send_request(admin_client, index).status_code for index in range(allowed_count + 1)]
 
     assert statuses.index(429) == allowed_count

@@ -1,6 +1,7 @@
 import pytest
 from sqlalchemy import func, select
 
+from hodi.auth import passwords
 from hodi.organizations.models import Organization
 from hodi.users.models import User
 from tests.accounts.helpers import (
@@ -31,11 +32,15 @@ def test_the_language_is_saved_to_the_profile(client):
     assert register_organization(client, language="sw").json["user"]["language"] == "sw"
 
 
-def test_the_password_is_stored_as_an_argon2id_hash(client, session):
+def test_the_password_is_stored_as_an_argon2id_hash(
+    client, session, monkeypatch, production_password_context
+):
+    monkeypatch.setattr(passwords, "PASSWORD_CONTEXT", production_password_context)
+
     register_organization(client)
 
     password_hash = session.scalar(select(User.password_hash))
-    assert password_hash.startswith("$argon2id$")
+    assert password_hash.startswith("$argon2id$v=19$m=19456,t=2,p=1$")
     assert PASSWORD not in password_hash
 
 

@@ -32,7 +32,7 @@ def test_sign_in_is_in_the_activity_log(session, tokens):
 
 
 @pytest.mark.parametrize(
-    "email", ["AMINA@Example.org", "amina@example.org ", "\xa0amina@example.org"]
+    "email", ["AMINA@Example.org", "amina@example.org ", "\xa0amina@example.org\u200b"]
 )
 def test_capitals_and_spaces_in_the_email_are_ignored(client, user, email):
     assert log_in(client, email=email).status_code == 200

@@ -91,6 +91,14 @@ def test_a_reactivated_user_can_sign_in(client, admin_client, user):
     assert log_in(client).status_code == 200
 
 
+def test_reactivation_does_not_resume_an_earlier_session(admin_client, chw, chw_client):
+    deactivate_user(admin_client, chw)
+
+    admin_client.post(f"/users/{chw.id}/reactivate")
+
+    assert get_error(chw_client.get("/me")) == (401, "session_expired")
+
+
 def test_promotion_applies_to_an_issued_token(admin_client, chw, chw_client):
     promote_user(admin_client, chw)
 
@@ -138,6 +146,14 @@ def test_two_admins_cannot_both_leave_concurrently(
 
 
 def test_revoking_sessions_signs_out_the_users_phones(admin_client, chw, chw_client):
+    admin_client.post(f"/users/{chw.id}/revoke-sessions")
+
+    assert get_error(chw_client.get("/me")) == (401, "session_expired")
+
+
+def test_a_deactivated_users_sessions_can_be_revoked(admin_client, chw, chw_client):
+    deactivate_user(admin_client, chw)
+
     admin_client.post(f"/users/{chw.id}/revoke-sessions")
 
     assert get_error(chw_client.get("/me")) == (401, "session_expired")

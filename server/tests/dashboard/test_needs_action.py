@@ -13,16 +13,6 @@ YESTERDAY = NOW - timedelta(days=1)
 LAST_WEEK = NOW - timedelta(days=7)
 
 
-@pytest.fixture
-def patient(factory, chw):
-    return factory.create_patient(chw)
-
-
-@pytest.fixture
-def facility(factory, organization):
-    return factory.create_facility(organization)
-
-
 def count_cases(client, list_name, **query):
     """Return the dashboard's count, after checking that the list has as many items."""
     needs_action = client.get("/dashboard", query_string=query).json["needsAction"]

@@ -35,6 +35,9 @@ def search_patients(client, **query):
         ("danjuma", "Ɗanjuma"),
         ("opoku", "Ɔpoku"),
         ("አበ", "አበበ"),
+        ("n‘diaye", "Émile"),
+        ("Mensah, Opoku", "Ɔpoku"),
+        ("አበበ፡ቢቂላ", "አበበ"),
         ("mensah opo", "Ɔpoku"),
         (" opoku\u00a0 mensah ", "Ɔpoku"),
     ],
@@ -45,7 +48,9 @@ def test_name_is_found_as_people_type_it(admin_client, search, given_name):
     assert [patient["givenName"] for patient in patients] == [given_name]
 
 
-@pytest.mark.parametrize("search", ["42", "pt-42", "PT-00042", "pt 42", "PT42", "neema 42"])
+@pytest.mark.parametrize(
+    "search", ["42", "pt-42", "PT-00042", "pt 42", "pt–42", "PT42", "neema 42"]
+)
 def test_short_code_is_found_with_or_without_prefix_and_zeros(admin_client, factory, chw, search):
     factory.create_patient(chw, short_code="PT-00420")
     patient = factory.create_patient(chw, short_code="PT-00042")
@@ -85,3 +90,9 @@ def test_patients_of_another_organization_are_not_found(admin_client, factory, f
     patient = factory.create_patient(foreign_admin)
 
     assert search_patients(admin_client, search=patient.given_name) == []
+
+
+def test_ligatures_and_kabiye_letters_match_plain_letters(admin_client, factory, chw):
+    patient = factory.create_patient(chw, given_name="Lætitia", family_name="Kpɩzɩŋ")
+
+    assert list_ids(search_patients(admin_client, search="laetitia kpizin")) == [str(patient.id)]

@@ -6,16 +6,6 @@ from tests.paging import fetch_all_pages, list_ids
 
 
 @pytest.fixture
-def patient(factory, chw):
-    return factory.create_patient(chw)
-
-
-@pytest.fixture
-def facility(factory, organization):
-    return factory.create_facility(organization)
-
-
-@pytest.fixture
 def _history(factory, chw, patient, facility):
     factory.create_screening(patient, values={"weightKg": 70, "strokeSigns": False})
     factory.create_referral(patient, facility)

@@ -57,6 +57,8 @@ def test_phone_digits_stay_text(admin_client, factory, chw, phone):
         ("@SUM(A1)", "'@SUM(A1)"),
         ("\t=1+1", "'\t=1+1"),
         ("Ana;=1+1", "Ana;'=1+1"),
+        ('Ana;"=1+1', "Ana;'\"=1+1"),
+        ("Ana\r\n=1+1", "Ana\r\n'=1+1"),
         ("Jean-Paul", "Jean-Paul"),
     ],
 )

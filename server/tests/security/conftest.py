@@ -12,13 +12,11 @@ from hodi.invites.models import Invite
 from hodi.users.models import User
 from tests.security.routes import PASSWORD
 
-PASSWORD_HASH = hash_password(PASSWORD)
-
 
 @pytest.fixture
 def records(factory, session, organization, admin, chw, other_chw, foreign_admin):
     """One organization's records, with a row for each list route. `chw` has the patient."""
-    session.execute(update(User).values(password_hash=PASSWORD_HASH))
+    session.execute(update(User).values(password_hash=hash_password(PASSWORD)))
     now = get_now()
     last_month = now - timedelta(days=20)
     session.execute(update(User).where(User.id == chw.id).values(created_at=last_month))

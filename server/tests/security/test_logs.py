@@ -45,14 +45,14 @@ def test_a_request_is_logged_by_its_route_pattern(admin_client, records, get_log
     assert "GET /patients/<uuid:patient_id> 200" in get_log()
 
 
-def test_a_database_error_is_logged_without_the_value_that_it_quotes(app, client, get_log):
-    app.testing = False
+def test_a_database_error_is_logged_without_the_value_that_it_quotes(create_new_app, get_log):
+    app = create_new_app()
 
     @app.get("/failure")
     def cast_name_to_integer():
         db.session.execute(select(text("CAST(:name AS integer)")), {"name": PATIENT_NAME})
 
-    client.get("/failure")
+    app.test_client().get("/failure")
 
     assert "psycopg2.errors.InvalidTextRepresentation" in get_log()
     assert PATIENT_NAME not in get_log()

@@ -21,16 +21,6 @@ def admin_phone(admin_client):
 
 
 @pytest.fixture
-def patient(factory, chw):
-    return factory.create_patient(chw)
-
-
-@pytest.fixture
-def facility(factory, organization):
-    return factory.create_facility(organization)
-
-
-@pytest.fixture
 def reassign_patients(admin_client):
     def post_reassignment(from_user, to_user, **fields):
         body = {"toChwId": str(to_user.id), **fields}

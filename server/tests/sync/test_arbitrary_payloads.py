@@ -15,7 +15,7 @@ from tests.sync.phone import (
     build_task,
 )
 
-AWKWARD_VALUES = [
+BOUNDARY_VALUES = [
     None,
     True,
     "",
@@ -79,8 +79,8 @@ def push_in_every_field(admin_phone, admin, patient, facility):
 
 
 @pytest.mark.parametrize("entity_type", ENTITY_TYPES)
-def test_awkward_values_are_answered_per_item(push_in_every_field, entity_type):
-    for value in AWKWARD_VALUES:
+def test_boundary_values_are_answered_per_item(push_in_every_field, entity_type):
+    for value in BOUNDARY_VALUES:
         assert push_in_every_field(entity_type, value) <= {200, 404, 422}
 
 

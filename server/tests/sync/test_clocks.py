@@ -60,3 +60,9 @@ def test_largest_skew_is_not_refused(phone, chw):
     item = build_item("task", build_task(chw), updated_at=format_offset(days=1))
 
     assert phone.push_items(item, sentAt="9999-12-31T23:59:59.999Z").status_code == 200
+
+
+def test_timestamp_before_1970_is_raised_to_1970(phone):
+    phone.push_record("patient", build_patient(createdAt="0001-01-01T00:00:00.000Z"))
+
+    assert phone.pull_records("patient")[0]["createdAt"] == "1970-01-01T00:00:00.000Z"

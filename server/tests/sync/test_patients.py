@@ -50,6 +50,11 @@ def test_invalid_patient_is_refused_with_the_field(phone, overrides, fields):
     [
         ("givenName", "\u00a0E\u0301mile ", "Émile"),
         ("phone", "+254 (700) 000-001", "+254700000001"),
+        ("givenName", "Mary\u00a0 Jane", "Mary Jane"),
+        ("area", "Kisumu\nWest", "Kisumu West"),
+        ("familyName", "\u200eAchieng\u200b", "Achieng"),
+        ("phone", "\u202a+254\u00a0700\u00a0000001\u202c", "+254700000001"),
+        ("phone", "０７００ ０００ ００１", "0700000001"),
         ("phone", " ", None),
         ("householdHead", "", None),
     ],
@@ -75,6 +80,13 @@ def test_stale_version_gives_409_with_the_server_copy(phone, admin_phone, patien
 
     assert response.status_code == 409
     assert response.json["results"][0]["record"] == phone.pull_record("patient", patient.id)
+
+
+def test_stale_version_leaves_the_server_copy(phone, admin_phone, patient):
+    admin_phone.push_record("patient", build_patient(id=str(patient.id), area="Ahero", version=1))
+
+    phone.push_record("patient", build_patient(id=str(patient.id), version=1))
+
     assert phone.pull_record("patient", patient.id)["area"] == "Ahero"
 
 

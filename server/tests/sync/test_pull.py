@@ -67,6 +67,13 @@ def test_5000_records_with_one_change_number_arrive_exactly_once(factory, phone,
 
     assert sum(len(page["changes"]["screening"]) for page in pages) == 5_000
     assert len(phone.records["screening"]) == 5_000
+
+
+def test_each_page_but_the_last_counts_the_remaining_records(factory, phone, patient):
+    factory.copy_row(factory.create_screening(patient), 4_999)
+
+    pages = [phone.pull_page() for _ in range(3)]
+
     assert [page.get("remainingCount") for page in pages] == [3_002, 1_002, None]
 
 

@@ -25,10 +25,20 @@ def foreign_patient(factory, foreign_user):
     return factory.create_patient(foreign_user)
 
 
-def test_foreign_org_id_is_forbidden(phone, foreign_organization):
-    payload = build_patient(orgId=str(foreign_organization.id))
+@pytest.mark.parametrize("entity_type", ["patient", "screening", "referral", "task", "facility"])
+def test_foreign_org_id_is_forbidden(
+    admin_phone, admin, patient, facility, foreign_organization, entity_type
+):
+    payload_by_type = {
+        "patient": build_patient(),
+        "screening": build_screening(patient.id),
+        "referral": build_referral(patient.id, facility.id, admin),
+        "task": build_task(admin),
+        "facility": build_facility(),
+    }
+    payload = payload_by_type[entity_type] | {"orgId": str(foreign_organization.id)}
 
-    assert phone.push_record("patient", payload)["status"] == 403
+    assert admin_phone.push_record(entity_type, payload)["status"] == 403
 
 
 def test_editing_a_foreign_patient_is_forbidden_and_reveals_nothing(admin_phone, foreign_patient):

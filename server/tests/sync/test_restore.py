@@ -105,3 +105,43 @@ def test_claimed_performer_is_ignored_31_days_after_a_restore(
     admin_phone.push_record("screening", screening)
 
     assert admin_phone.pull_records("screening")[0]["performedBy"] == str(admin.id)
+
+
+def test_claimed_performer_who_joined_after_the_restore_is_ignored(
+    factory, organization, phone, chw, patient, mark_restored
+):
+    mark_restored()
+    new_chw = factory.create_user(organization)
+    screening = build_screening(
+        patient.id, performedBy=str(new_chw.id), performedAt=format_offset(hours=-1)
+    )
+
+    phone.push_record("screening", screening)
+
+    assert phone.pull_records("screening")[0]["performedBy"] == str(chw.id)
+
+
+def test_activity_log_names_the_sender_of_a_resent_record(
+    phone, admin_client, chw, other_chw, patient, mark_restored
+):
+    screening = build_screening(
+        patient.id, performedBy=str(other_chw.id), performedAt=format_offset(hours=-1)
+    )
+    mark_restored()
+
+    phone.push_record("screening", screening)
+
+    entries = admin_client.get("/activity").json["items"]
+    assert [entry["userId"] for entry in entries] == [str(chw.id)]
+
+
+@pytest.mark.parametrize(
+    "statuses", [["cancelled"], ["completed"], ["received", "completed", "open"]], ids="-".join
+)
+def test_resent_referral_needs_a_history_that_a_merge_can_produce(
+    phone, chw, patient, facility, mark_restored, statuses
+):
+    referral = advance_referral(build_referral(patient.id, facility.id, chw), chw, *statuses)
+    mark_restored()
+
+    assert phone.push_record("referral", referral)["status"] == 422
