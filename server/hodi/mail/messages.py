@@ -23,7 +23,7 @@ def build_code_message(
     values: dict[str, object],
 ) -> Message:
     """Build a text and HTML mail. `values` fills the placeholders of the `mail.<kind>` strings."""
-    get_text = partial(translate, language, **values)
+    get_text = partial(translate, language, catalog="", **values)
     # A line break in an organization's name must not start another header.
     subject = " ".join(get_text(f"mail.{kind}.subject").split())
     context = {
