@@ -30,7 +30,11 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-localization',
-      { supportedLocales: ['en', 'fr', 'sw', 'ha', 'yo', 'ig', 'ak', 'wo', 'bm', 'am', 'zu', 'so', 'pt'] },
+      {
+        // Otherwise a phone set to Arabic would mirror the layout of a left-to-right language.
+        supportsRTL: false,
+        supportedLocales: ['en', 'fr', 'sw', 'ha', 'yo', 'ig', 'ak', 'wo', 'bm', 'am', 'zu', 'so', 'pt'],
+      },
     ],
     [
       'expo-splash-screen',

@@ -38,6 +38,7 @@ function createPhoneProject(platform) {
     resolver: 'react-native-reanimated/jest/resolver',
     moduleNameMapper: { '\\.css$': '<rootDir>/test/emptyModule.ts', ...commonConfig.moduleNameMapper },
     testMatch: ['<rootDir>/{app,components,hooks,lib}/**/*.test.tsx'],
+    testPathIgnorePatterns: platform === 'ios' ? ['\\.android\\.test\\.tsx$'] : [],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setupPhone.ts'],
   };

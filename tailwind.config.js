@@ -26,6 +26,9 @@ module.exports = {
       secondary: createFontSize(14, 20),
       chip: createFontSize(13, 18),
       caption: createFontSize(12, 16),
+      // No line height: with one, iOS draws a text input's text off-centre.
+      input: '1rem',
+      'input-large': '1.375rem',
     },
     extend: {
       fontFamily: {

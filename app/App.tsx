@@ -23,6 +23,7 @@ import { createStore } from '@/store/createStore';
 import { useAppSelector } from '@/store/hooks';
 
 import { CrashScreen } from './CrashScreen';
+import { createAuthLinking } from './navigation/linking';
 import { SignedOutNavigator } from './navigation/SignedOutNavigator';
 import { SignedInRoot } from './SignedInRoot';
 
@@ -61,6 +62,7 @@ function Root(): ReactElement {
   const i18n = useMemo(() => createI18n(language), [language]);
   const account = useAppSelector((state) => state.session.account);
   const [sessionMutex] = useState(() => new Mutex());
+  const [authLinking] = useState(createAuthLinking);
 
   return (
     <I18nextProvider i18n={i18n}>
@@ -73,7 +75,7 @@ function Root(): ReactElement {
             mutex={sessionMutex}
           />
         ) : (
-          <SignedOutNavigator />
+          <SignedOutNavigator linking={authLinking} />
         )}
       </ErrorBoundary>
     </I18nextProvider>

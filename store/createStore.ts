@@ -19,7 +19,28 @@ const rootReducer = combineReducers({ language: languageSlice.reducer, session: 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppStore = EnhancedStore<RootState>;
 
-export function createStore(storage: SecureStorage): { store: AppStore; persistor: Persistor } {
+/**
+ * After a failed read, redux-persist at once writes the empty state. That write is skipped,
+ * so a transient failure of the secure store does not sign an offline user out past the next launch.
+ */
+function createStateStorage(storage: SecureStorage): SecureStorage {
+  let shouldSkipWrite = false;
+  return {
+    ...storage,
+    getItem: (key) =>
+      storage.getItem(key).catch((error: unknown) => {
+        shouldSkipWrite = true;
+        throw error;
+      }),
+    async setItem(key, value) {
+      if (shouldSkipWrite) shouldSkipWrite = false;
+      else await storage.setItem(key, value);
+    },
+  };
+}
+
+export function createStore(secureStorage: SecureStorage): { store: AppStore; persistor: Persistor } {
+  const storage = createStateStorage(secureStorage);
   const store = configureStore({
     // The default prefix holds ":", which the secure store refuses. The default timeout would
     // start with an empty state on a slow phone, and then overwrite the stored one.

@@ -3,13 +3,15 @@ import { Linking } from 'react-native';
 
 import { FAKE_PASSWORD } from '@/test/fakes/backend';
 import { advanceTime, press, renderApp, typeText } from '@/test/renderApp';
-import { signIn } from '@/test/session';
+import { signIn, signOut } from '@/test/session';
 
 async function openSignIn() {
   const app = await renderApp({ user: null });
   await press('Continue');
   return app;
 }
+
+afterEach(() => jest.mocked(Linking.getInitialURL).mockResolvedValue(null));
 
 describe('signing in', () => {
   test("a CHW's password opens Today", async () => {
@@ -94,6 +96,20 @@ describe('accepting an invite', () => {
     jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce('hodi://invite?code=K7QM-4XRT-9BWD');
     await renderApp({ user: null });
     expect(await screen.findByLabelText('Invite code')).toHaveDisplayValue('K7QM-4XRT-9BWD');
+  });
+
+  test('the link that launched the app does not open again after signing out', async () => {
+    const getInitialUrl = jest.spyOn(Linking, 'getInitialURL');
+    await renderApp({
+      user: null,
+      prepare: (backend) =>
+        getInitialUrl.mockResolvedValue(`hodi://invite?code=${backend.createInvite('faith@example.org')}`),
+    });
+    await typeText('Your name', 'Faith Akinyi');
+    await typeText('Password', FAKE_PASSWORD);
+    await press('Join');
+    await signOut();
+    expect(screen.queryByLabelText('Invite code')).toBeNull();
   });
 });
 

@@ -7,22 +7,13 @@ import { useAppSelector } from '@/store/hooks';
 import { NavigationRoot } from './NavigationRoot';
 import type { RootParamList } from './routes';
 
-/** The links in the invite and password reset mails. */
-const LINKING: LinkingOptions<RootParamList> = {
-  prefixes: ['hodi://'],
-  config: {
-    initialRouteName: 'SignIn',
-    screens: { AcceptInvite: 'invite', ResetPassword: 'reset-password' },
-  },
-};
-
-export function SignedOutNavigator(): ReactElement {
+export function SignedOutNavigator({ linking }: { linking: LinkingOptions<RootParamList> }): ReactElement {
   const hasEndedSession = useAppSelector((state) => state.session.endedSession !== null);
   return (
     <NavigationRoot
       screens={AUTH_SCREENS}
       initialRouteName={hasEndedSession ? 'SignIn' : 'Welcome'}
-      linking={LINKING}
+      linking={linking}
     />
   );
 }

@@ -1,7 +1,7 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/routes';
 import { ReferralPromptSheet } from '@/components/screenings/ReferralPromptSheet';
@@ -16,6 +16,7 @@ import { Button } from '@/components/ui/Button';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { Text } from '@/components/ui/Text';
 import { useToast } from '@/components/ui/Toast';
+import { useBackButton } from '@/components/ui/useBackButton';
 import { useLocalWrite } from '@/hooks/localData';
 import { useScreeningChecks } from '@/hooks/screeningChecks';
 import type { DraftState } from '@/hooks/screeningDraft';
@@ -24,9 +25,10 @@ import type { ScreeningDraft } from '@/lib/screenings/drafts';
 import { evaluateScreening } from '@/lib/screenings/evaluate';
 import { carryInputsOver, denyDangerSigns, findContinuation, hasInputs } from '@/lib/screenings/formInputs';
 import { getTemplateLabel } from '@/lib/screenings/labels';
-import { needsReferral, type ScreeningFormData } from '@/lib/screenings/queries';
+import type { ScreeningFormData } from '@/lib/screenings/queries';
+import { needsReferral } from '@/lib/screenings/redFlagReferrals';
 import { submitScreening } from '@/lib/screenings/submit';
-import { findTemplate } from '@/lib/screenings/templateChoice';
+import { findAgeMismatch, findTemplate } from '@/lib/screenings/templateChoice';
 import type { ScreeningTemplate, TemplateField } from '@/lib/screenings/types';
 
 interface ScreeningStepsProps extends DraftState {
@@ -39,7 +41,7 @@ interface ScreeningStepsProps extends DraftState {
 /** The one renderer of every template. */
 export function ScreeningSteps(props: ScreeningStepsProps): ReactElement {
   const { draft, data, template, templates, isRestored, isStored, changeDraft, discardDraft } = props;
-  const { patient, original, history, linkedReferrals } = data;
+  const { patient, original, history, followingReferrals } = data;
   const { stepIndex, inputs, visitDate } = draft;
   const { t } = useTranslation();
   const navigation = useNavigation<ScreenProps<'ScreeningForm'>['navigation']>();
@@ -53,10 +55,11 @@ export function ScreeningSteps(props: ScreeningStepsProps): ReactElement {
   const findBlockingField = useScreeningChecks(evaluation, history, visitDate);
   const stepFields = evaluation.visibleFields.filter((field) => field.step === template.steps[stepIndex]);
   const isLastStep = stepIndex === template.steps.length - 1;
-  const isReferralNeeded = needsReferral(evaluation, linkedReferrals);
+  const isReferralNeeded = needsReferral(evaluation, followingReferrals);
   const continuationId = findContinuation(evaluation);
-  // A saved screening keeps its template, so a correction only warns.
-  const nextTemplate = continuationId && !original ? findTemplate(templates, continuationId) : undefined;
+  const nextTemplate = continuationId && findTemplate(templates, continuationId);
+  // The visit date or the patient's age can change after the template was chosen.
+  const ageMismatch = findAgeMismatch(template.id, patient, visitDate);
 
   function showStep(newIndex: number, blockingField?: TemplateField): void {
     if (newIndex !== stepIndex) Keyboard.dismiss();
@@ -105,14 +108,10 @@ export function ScreeningSteps(props: ScreeningStepsProps): ReactElement {
     });
   }
 
-  useFocusEffect(() => {
-    if (isSaved) return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      if (!isSaving) goBack();
-      return true;
-    });
-    return () => subscription.remove();
-  });
+  const isFocused = useIsFocused();
+  useBackButton(() => {
+    if (!isSaving) goBack();
+  }, isFocused && !isSaved);
 
   const footer = nextTemplate ? (
     <>
@@ -159,11 +158,11 @@ export function ScreeningSteps(props: ScreeningStepsProps): ReactElement {
         onChange={(newInputs) => changeDraft({ ...draft, inputs: newInputs })}
         onRefer={isReferralNeeded && !nextTemplate ? () => saveForm(openReferralForm) : undefined}
       />
-      {continuationId && !nextTemplate && (
+      {ageMismatch && (
         <Banner
           tone="warning"
           title={t('screenings.mismatch.title')}
-          message={t('screenings.mismatch.recentPregnancy')}
+          message={t(`screenings.mismatch.${ageMismatch}`)}
         />
       )}
       {isLastStep && (

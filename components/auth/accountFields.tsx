@@ -28,6 +28,6 @@ export function NewPasswordField(props: AccountFieldProps): ReactElement {
 
 export function CodeField(props: AccountFieldProps): ReactElement {
   return (
-    <TextField autoCapitalize="characters" inputClassName="font-heading text-section text-text" {...props} />
+    <TextField autoCapitalize="characters" inputClassName="font-heading text-input text-text" {...props} />
   );
 }

@@ -36,7 +36,13 @@ function LoadedLockGate({ hasPin, children }: { hasPin: boolean; children: React
 
   return (
     <>
-      <View className="flex-1" aria-hidden={isLocked} style={{ opacity: isLocked ? 0 : 1 }}>
+      {/* A collapsable view would move the native screens to another parent at each lock and unlock. */}
+      <View
+        collapsable={false}
+        className="flex-1"
+        aria-hidden={isLocked}
+        style={{ opacity: isLocked ? 0 : 1 }}
+      >
         <IsLockedContext value={isLocked}>{children}</IsLockedContext>
       </View>
       {isLocked && (

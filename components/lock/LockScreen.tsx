@@ -1,12 +1,14 @@
+import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { BackHandler, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { CanvasScreen } from '@/components/ui/CanvasScreen';
 import { useConfirm } from '@/components/ui/ConfirmDialog';
 import { Logo } from '@/components/ui/Logo';
 import { Text } from '@/components/ui/Text';
+import { useBackButton } from '@/components/ui/useBackButton';
 import { useAccount } from '@/hooks/account';
 import { useServices } from '@/hooks/services';
 import { checkPin } from '@/lib/lock/pin';
@@ -24,6 +26,8 @@ export function LockScreen({ onUnlock }: { onUnlock: () => void }): ReactElement
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const [error, setError] = useState<string>();
+  // The hidden navigator would otherwise take the press and leave its screen.
+  useBackButton(() => BackHandler.exitApp());
 
   function requirePassword(): void {
     dispatch(endSession({ userId: user.id, reason: 'session_expired' }));
@@ -53,6 +57,7 @@ export function LockScreen({ onUnlock }: { onUnlock: () => void }): ReactElement
 
   return (
     <CanvasScreen>
+      <StatusBar style="dark" />
       <View className="grow items-center justify-center gap-3">
         <Logo size={56} />
         <Text color="text-muted">{user.fullName}</Text>

@@ -44,6 +44,7 @@ export function CardList<Item>({
       contentContainerStyle={CONTENT_STYLE}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
     />
   );
 }

@@ -29,6 +29,7 @@ function AndroidDatePicker(props: DatePickerProps): null {
       negativeButton: { label: t('common.cancel') },
       onValueChange: (_event, date) => props.onSelect(toCalendarDate(date)),
       onDismiss: props.onCancel,
+      onError: props.onCancel,
     }),
   );
   useEffect(() => openDialog(), []);

@@ -1,5 +1,5 @@
-import { createContext, use, type ReactElement, type ReactNode } from 'react';
-import { Modal } from 'react-native';
+import { createContext, use, useEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Modal } from 'react-native';
 
 /** True while the lock screen shows. A native modal would otherwise stay above it. */
 export const IsLockedContext = createContext(false);
@@ -12,6 +12,7 @@ interface OverlayProps {
 
 export function Overlay({ label, onRequestClose, children }: OverlayProps): ReactElement {
   const isLocked = use(IsLockedContext);
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Modal
       visible={!isLocked}

@@ -7,11 +7,13 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+import { useBackButton } from './useBackButton';
 
 const TOP_GAP = 48;
 
@@ -63,14 +65,9 @@ function OpenSheet({ title, onClose, badge, isContentDraggable = true, children 
     modalRef.current?.present();
   }, []);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useBackButton(onClose);
+  // A sheet is not a native window, so a screen reader does not notice that it opened.
+  useAnnouncement(title);
 
   // `onDismiss` also fires after the owner has unmounted the sheet, which is not a dismissal by the user.
   const isMountedRef = useRef(true);
@@ -100,6 +97,7 @@ function OpenSheet({ title, onClose, badge, isContentDraggable = true, children 
           role="dialog"
           aria-modal
           aria-label={title}
+          onAccessibilityEscape={onClose}
           className="gap-3 px-4 pt-1"
           style={{ paddingBottom: insets.bottom + 16 }}
         >

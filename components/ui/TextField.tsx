@@ -30,7 +30,7 @@ function Input({
   leading,
   trailing,
   inputRef,
-  inputClassName = 'font-regular text-body text-text',
+  inputClassName = 'font-regular text-input text-text',
   ...inputProps
 }: InputProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
@@ -96,7 +96,7 @@ export function NumberField({ unit, ...props }: TextFieldProps & { unit?: string
     <TextField
       inputMode="decimal"
       inputClassName={clsx(
-        'font-heading text-measurement',
+        'font-heading text-input-large',
         props.isHighlighted ? 'text-danger' : 'text-text',
       )}
       trailing={
