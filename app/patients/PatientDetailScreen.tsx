@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/routes';
 import { ContactLine } from '@/components/patients/ContactLine';
@@ -19,13 +18,9 @@ import { usePatientConflict } from '@/hooks/sync';
 import { useToday } from '@/hooks/today';
 import { describeSexAndAge, getFullName, getPatientIdLabel } from '@/lib/patients/labels';
 
-/** On a narrower screen the ID gets its own line, so that it does not wrap at its hyphen. */
-const ONE_LINE_SUBTITLE_WIDTH = 360;
-
 export function PatientDetailScreen({ navigation, route }: ScreenProps<'PatientDetail'>): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const { width, fontScale } = useWindowDimensions();
   const { patientId } = route.params;
   const query = usePatient(patientId);
   const { data: conflict } = usePatientConflict(patientId);
@@ -39,14 +34,12 @@ export function PatientDetailScreen({ navigation, route }: ScreenProps<'PatientD
     );
   }
 
-  const fitsOneLine = width / fontScale >= ONE_LINE_SUBTITLE_WIDTH;
   const openEditForm = (): void => navigation.navigate('PatientForm', { patientId });
   return (
     <StackScreen
       title={getFullName(patient)}
-      subtitle={[describeSexAndAge(t, patient, today), getPatientIdLabel(t, patient)].join(
-        fitsOneLine ? ' · ' : '\n',
-      )}
+      // The ID has its own line, so that it does not wrap at its hyphen.
+      subtitle={`${describeSexAndAge(t, patient, today)}\n${getPatientIdLabel(t, patient)}`}
       action={<PatientMenu patient={patient} onEdit={openEditForm} />}
     >
       <ContactLine patient={patient} />
