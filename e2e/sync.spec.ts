@@ -16,6 +16,12 @@ async function editPhoneNumber(phone: Phone, phoneNumber: string) {
   await expect(phone.page.getByRole('heading', { name: ADULT_NAME })).toBeVisible();
 }
 
+/** Socket.IO acknowledges a connection with a frame that starts with "40". */
+async function waitForLiveConnection({ page }: Phone) {
+  const socket = await page.waitForEvent('websocket', (candidate) => candidate.url().includes('/socket.io/'));
+  await socket.waitForEvent('framereceived', ({ payload }) => String(payload).startsWith('40'));
+}
+
 async function pullPhoneNumber(account: Account) {
   return (await pullRecords(account)).patient[0]?.phone;
 }
@@ -54,25 +60,30 @@ test('Acceptance check 9: tenant isolation', async ({ admin, chw, openSignedInPh
   await expect(phone.getText(phone.t('patients.emptyTitle'))).toBeVisible();
 });
 
-test('a patient that a CHW syncs appears on the admin’s open list without a tap', async ({
-  admin,
-  chw,
-  openPhone,
-}) => {
+test('a synced patient appears on the admin’s open list without a tap', async ({ admin, chw, openPhone }) => {
   const phone = await openPhone();
-  // Socket.IO acknowledges the connection with a frame that starts with "40".
-  const connection = phone.page
-    .waitForEvent('websocket', (socket) => socket.url().includes('/socket.io/'))
-    .then((socket) =>
-      socket.waitForEvent('framereceived', ({ payload }) => String(payload).startsWith('40')),
-    );
-  await Promise.all([connection, phone.signIn(admin)]);
+  await Promise.all([waitForLiveConnection(phone), phone.signIn(admin)]);
   await openFromMore(phone, phone.t('navigation.patients'));
   await expect(phone.getText(phone.t('patients.emptyTitle'))).toBeVisible();
 
   await createPatient(chw);
 
   await expect(phone.getRow(ADULT_NAME)).toBeVisible();
+});
+
+test('a synced patient is counted on the admin’s open Dashboard without a tap', async ({
+  admin,
+  chw,
+  openPhone,
+}) => {
+  const phone = await openPhone();
+  await Promise.all([waitForLiveConnection(phone), phone.signIn(admin)]);
+  await expect(phone.getText(phone.t('progress.empty'))).toBeVisible();
+
+  await createPatient(chw, { createdAt: new Date().toISOString() });
+
+  await expect(phone.getText(phone.t('progress.empty'))).toBeHidden();
+  await expect(phone.getText(phone.t('progress.patientsRegistered')).first()).toBeVisible();
 });
 
 test('an edit that lost to another phone is applied from "Edited elsewhere, review"', async ({
