@@ -9,7 +9,7 @@ function createFontSize(size, lineHeight) {
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
-  content: { relative: true, files: ['./{app,components}/**/*.{ts,tsx}'] },
+  content: { relative: true, files: ['{app,components}/**/*.{ts,tsx}'] },
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {

@@ -3,7 +3,7 @@ import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 
 import { createBackendEnvironment } from './backend/environment';
-import { DEV_DIRECTORY, getNodeBinaryPath, ROOT_DIRECTORY } from './backend/paths';
+import { DEV_DIRECTORY, getNodeBinaryPath } from './backend/paths';
 import { formatLocalUrl, LOOPBACK_HOST, requireFreePort } from './backend/ports';
 import {
   defineLiveServer,
@@ -68,8 +68,8 @@ function defineMetro(name: keyof typeof METRO_PORTS, serverHost: string): Proces
     name,
     command: getNodeBinaryPath('expo'),
     args: ['start', DEV_DIRECTORY, '--port', String(port)],
-    // Tailwind reads its configuration from the working directory.
-    cwd: ROOT_DIRECTORY,
+    // NativeWind applies no styles on a phone unless the working directory is the Expo project.
+    cwd: DEV_DIRECTORY,
     port,
     environment: {
       EXPO_PUBLIC_API_URL: `http://${serverHost}:${BACKEND_PORTS.api}`,
