@@ -12,5 +12,5 @@ interface RangeChipsProps {
 export function RangeChips(props: RangeChipsProps): ReactElement {
   const { t } = useTranslation();
   const options = RANGE_DAY_COUNTS.map((count) => ({ value: count, label: t('common.dayCount', { count }) }));
-  return <FilterChips options={options} {...props} />;
+  return <FilterChips isStretched options={options} {...props} />;
 }

@@ -22,7 +22,7 @@ function AnswerButton({ label, isSelected, isDanger, onPress }: AnswerButtonProp
       aria-checked={isSelected}
       onPress={() => onPress()}
       className={clsx(
-        'min-h-12 min-w-14 flex-row items-center justify-center gap-0.5 rounded-input border px-1 active:opacity-70',
+        'min-h-12 min-w-14 grow flex-row items-center justify-center gap-0.5 rounded-input border px-1 active:opacity-70',
         isSelected ? selectedClass : 'border-border-input bg-surface',
       )}
     >
@@ -41,7 +41,10 @@ interface YesNoFieldProps extends Pick<FieldProps, 'label' | 'hint' | 'error' | 
   onChange: (value: boolean) => void;
 }
 
-/** A question with its two answers on one line, so that a list of signs fits on a screen. */
+/**
+ * A question with its two answers on one line, so that a list of signs fits on a screen.
+ * Answers that wrap fill their line.
+ */
 export function YesNoField({
   label,
   hint,
@@ -55,15 +58,15 @@ export function YesNoField({
     <Field {...fieldProps}>
       <View
         className={clsx(
-          'flex-row flex-wrap items-center justify-end gap-2 rounded-card border-2 bg-surface py-2 pl-3 pr-2',
+          'flex-row flex-wrap items-center gap-2 rounded-card border-2 bg-surface px-2.5 py-2',
           isFlagged || fieldProps.error ? 'border-danger' : 'border-border',
         )}
       >
-        <View className="shrink grow basis-36">
+        <View className="shrink grow-[1000] basis-36">
           <Text variant="strong">{label}</Text>
           {hint ? <Text variant="secondary">{hint}</Text> : null}
         </View>
-        <View role="radiogroup" aria-label={label} className="flex-row gap-1.5">
+        <View role="radiogroup" aria-label={label} className="grow flex-row gap-1.5">
           <AnswerButton
             label={t('common.yes')}
             isSelected={value === true}

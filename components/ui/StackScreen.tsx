@@ -2,12 +2,15 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './IconButton';
 import { ScreenBody, type ScreenBodyProps } from './ScreenBody';
 import { Text } from './Text';
+
+/** A longer title takes three lines at 320 dp, so it is set in smaller type. */
+const MAX_LARGE_TITLE_LENGTH = 24;
 
 interface StackScreenProps extends ScreenBodyProps {
   title: string;
@@ -30,6 +33,8 @@ export function StackScreen({
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
+  const titleVariant = title.length * fontScale > MAX_LARGE_TITLE_LENGTH ? 'section' : 'header';
   return (
     <View className="flex-1 overflow-hidden bg-primary-strong" style={{ paddingTop: insets.top }}>
       {isFocused && <StatusBar style="light" />}
@@ -42,7 +47,7 @@ export function StackScreen({
           onPress={onBack ?? navigation.goBack}
         />
         <View className="flex-1">
-          <Text variant="header" color="surface" role="heading" maxFontSizeMultiplier={1.3}>
+          <Text variant={titleVariant} color="surface" role="heading" maxFontSizeMultiplier={1.3}>
             {title}
           </Text>
           {subtitle ? (

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,7 +20,7 @@ export function TabScreen({ title, overline, action, ...bodyProps }: TabScreenPr
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
       {title ? (
         <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-4 pt-4">
-          <View className="min-h-12 grow basis-44 justify-center">
+          <View className={clsx('min-h-12 max-w-full grow justify-center', overline && 'basis-44')}>
             {overline ? <Text variant="secondary">{overline}</Text> : null}
             <Text variant="title" role="heading" maxFontSizeMultiplier={1.3}>
               {title}
