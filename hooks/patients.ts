@@ -23,6 +23,7 @@ import { useDirectoryList, useIsLargeOrganization } from './directory';
 import { LOCAL_QUERY_KEY, useLocalQuery } from './localData';
 import { REMOTE_QUERY_KEY } from './remoteData';
 import { useUserSession } from './session';
+import { useToday } from './today';
 
 export type PatientQuery = Pick<UseQueryResult<Patient | null>, 'data' | 'error' | 'isPaused'> & {
   refetch: () => unknown;
@@ -57,9 +58,10 @@ export function usePatient(patientId: string | null): PatientQuery {
 }
 
 export function usePatientList(filter: PatientFilter): UseInfiniteQueryResult<PatientListItem[]> {
+  const today = useToday();
   return useDirectoryList<PatientListItem>(
-    ['patients', 'list', filter],
-    (database, page) => listPatients(database, filter, page),
+    ['patients', 'list', filter, today],
+    (database, page) => listPatients(database, filter, page, today),
     ({ api }, cursor) => fetchPatientPage(api, filter, cursor),
   );
 }

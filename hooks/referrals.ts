@@ -17,6 +17,7 @@ import {
 import { useDirectoryList, useIsLargeOrganization } from './directory';
 import { useLocalQuery, useLocalWrite, type LocalWrite } from './localData';
 import { useLocalSnapshot } from './localSnapshot';
+import { useToday } from './today';
 
 export function useReferralList(state: ReferralState): UseInfiniteQueryResult<ReferralItem[]> {
   return useDirectoryList<ReferralItem>(
@@ -43,9 +44,10 @@ export function useReferralFormData(
   patientId: string,
   isPatientStored: boolean,
 ): UseQueryResult<ReferralFormData | null> {
+  const today = useToday();
   return useLocalSnapshot(
     ['referralForm', patientId],
-    (database) => readReferralFormData(database, patientId),
+    (database) => readReferralFormData(database, patientId, today),
     isPatientStored,
   );
 }

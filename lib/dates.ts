@@ -38,3 +38,8 @@ export function addCalendarMonths(date: CalendarDate, monthCount: number): Calen
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
   return differenceInCalendarDays(parseCalendarDate(endDate), parseCalendarDate(startDate));
 }
+
+/** The start of the last `dayCount` days, today included. Anything earlier is at least `dayCount` days old. */
+export function getWindowStart(today: CalendarDate, dayCount: number): Instant {
+  return parseCalendarDate(addCalendarDays(today, 1 - dayCount)).toISOString();
+}

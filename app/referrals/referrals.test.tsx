@@ -110,6 +110,13 @@ describe('the referral form', () => {
     expect([backend.listRecords('referral').length, backend.listRecords('task').length]).toEqual([1, 1]);
   });
 
+  test("it starts from the patient's unreferred red flag", async () => {
+    const { backend } = await openForm({ screening: [screening] });
+    await press('Create referral');
+    await advanceTime(1500);
+    expect(backend.listRecords('referral')).toMatchObject([{ screeningId: screening.id, urgency: 'urgent' }]);
+  });
+
   test('a blank reason is refused beside the field', async () => {
     await openForm();
     await typeText('Reason', '  ');

@@ -21,7 +21,8 @@ import { canCorrectScreening, markScreeningEnteredInError } from '@/lib/screenin
 import { evaluateValues } from '@/lib/screenings/evaluate';
 import { addRecordedFlags } from '@/lib/screenings/findings';
 import { getTemplateLabel } from '@/lib/screenings/labels';
-import { needsReferral, type ScreeningDetail } from '@/lib/screenings/queries';
+import type { ScreeningDetail } from '@/lib/screenings/queries';
+import { needsReferral } from '@/lib/screenings/redFlagReferrals';
 import { getVisitDate } from '@/lib/screenings/visitDate';
 
 export function ScreeningDetailScreen({ route }: ScreenProps<'ScreeningDetail'>): ReactElement {
@@ -40,7 +41,7 @@ function LoadedScreening({
   patient,
   template,
   performerName,
-  linkedReferrals,
+  followingReferrals,
 }: ScreeningDetail): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -54,6 +55,7 @@ function LoadedScreening({
   const evaluation = evaluateValues({ template, patient, visitDate }, screening.values);
   const findings = addRecordedFlags(evaluation.findings, screening);
   const isValid = !screening.enteredInError;
+  const linkedReferrals = followingReferrals.filter((referral) => referral.screeningId === screening.id);
   const routeParams = { patientId: patient.id, screeningId: screening.id };
 
   async function confirmMarkInError(): Promise<void> {
@@ -66,7 +68,7 @@ function LoadedScreening({
     if (isConfirmed) markInError(screening.id);
   }
 
-  const footer = isValid && needsReferral(screening, linkedReferrals) && (
+  const footer = isValid && patient.active && needsReferral(screening, followingReferrals) && (
     <Button
       icon="send"
       label={t('referrals.create')}

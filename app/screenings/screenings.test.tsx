@@ -74,6 +74,14 @@ describe('choosing a form', () => {
     expect(screen.getByText('This patient is under 5 years old.')).toBeOnTheScreen();
   });
 
+  test('back-dating an open adult form to before the fifth birthday warns', async () => {
+    await openForm({ ...toddler, dob: '2021-01-10' });
+    await press('Next');
+    await press('Next');
+    await pickDate('Date of visit', '2026-01-08');
+    expect(screen.getByText('This patient is under 5 years old.')).toBeOnTheScreen();
+  });
+
   test('a back-dated visit is saved on its date', async () => {
     const app = await renderWithPatient(adult);
     await pickPatientToScreen();
@@ -224,6 +232,31 @@ describe('a saved screening', () => {
     await typeText('Systolic', '120');
     await press('Save');
     expect(await listSyncedScreenings(app)).toMatchObject([{ values: { systolicBp: 120 }, redFlags: [] }]);
+  });
+
+  test('a correction to pregnant applies the maternal limits', async () => {
+    const app = await openPatient(youngWoman, [{ values: { systolicBp: 145 } }]);
+    await press(/General adult/);
+    await press('Change answers');
+    await answer('Pregnant, or gave birth in the last 6 weeks', 'Yes');
+    await press('Continue on Maternal');
+    await press('Pregnant', 'radio');
+    await press('None of these');
+    await press('Next');
+    await press('Save');
+    expect(await listSyncedScreenings(app)).toMatchObject([
+      { templateId: 'maternal', values: { systolicBp: 145 }, redFlags: ['highBloodPressure'] },
+    ]);
+  });
+
+  test("an inactive patient's red flag offers no referral", async () => {
+    await renderWithPatient({ ...adult, active: false }, [flagged]);
+    await openTab('Patients');
+    await press(/^Inactive/, 'radio');
+    await press(/Grace/);
+    await press(/General adult/);
+    expect(screen.getByText('Very high blood pressure')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Create referral' })).toBeNull();
   });
 
   test('marking it as entered in error keeps the record', async () => {

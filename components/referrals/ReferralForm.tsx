@@ -33,13 +33,14 @@ const MAX_FACILITY_BUTTON_COUNT = 5;
 
 interface ReferralFormProps extends ReferralFormData {
   facilities: Facility[];
-  /** The screening that fills in the urgency and the reason. */
+  /** The screening that fills in the urgency and the reason. Defaults to `unreferredScreeningId`. */
   screeningId: string | undefined;
   onCreated: (referralId: string) => void;
 }
 
 export function ReferralForm(props: ReferralFormProps): ReactElement {
-  const { patient, screenings, openReferral, facilities, screeningId, onCreated } = props;
+  const { patient, screenings, openReferral, facilities, onCreated } = props;
+  const screeningId = props.screeningId ?? props.unreferredScreeningId;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const localizer = useLocalizer();
@@ -55,7 +56,7 @@ export function ReferralForm(props: ReferralFormProps): ReactElement {
       facilityId: facilities.length === 1 ? facilities[0]?.id : '',
       urgency: screening?.urgency ?? 'routine',
       reason: screening ? buildReferralReason(localizer, screening) : '',
-      screeningId: screeningId ?? null,
+      screeningId,
     },
   });
   const allowLeaving = useDiscardGuard(formState.isDirty);

@@ -5,6 +5,7 @@ import { readRecord } from '@/lib/db/recordStore';
 import { outbox, referrals, screenings, tasks } from '@/lib/db/schema';
 import { RuleViolationError } from '@/lib/errors';
 import type { Patient } from '@/lib/records';
+import { reevaluateScreenings } from '@/lib/screenings/reevaluate';
 import { assertPermitted, runEdit } from '@/lib/sync/edits';
 import { closePendingTasks } from '@/lib/tasks/commands';
 import type { Workspace } from '@/lib/workspace';
@@ -62,7 +63,14 @@ export function updatePatient(
 
     const hasOverlap = findDifferentDetails(original, current).some((name) => editedNames.includes(name));
     const version = hasOverlap ? original.version : current.version;
-    return editor.saveRecord('patient', { ...copyDetails(current, edited, editedNames), version });
+    const patient = await editor.saveRecord('patient', {
+      ...copyDetails(current, edited, editedNames),
+      version,
+    });
+    if (editedNames.includes('age') || editedNames.includes('sex')) {
+      await reevaluateScreenings(editor, workspace.user, patient);
+    }
+    return patient;
   });
 }
 

@@ -1,4 +1,4 @@
-import { and, between, eq, like, or, sql, type SQL } from 'drizzle-orm';
+import { and, between, eq, like, or, type SQL } from 'drizzle-orm';
 
 import { addCalendarDays, countDaysBetween, type CalendarDate } from '@/lib/dates';
 import type { Reader } from '@/lib/db/database';
@@ -7,6 +7,7 @@ import { patients } from '@/lib/db/schema';
 import type { Patient } from '@/lib/records';
 
 import { getAge, getAgeInDays, type AgeFields } from './age';
+import { birthDateColumn } from './columns';
 import type { PatientName } from './labels';
 import { isSameName, isSimilarName, toComparableName } from './similarNames';
 
@@ -61,7 +62,7 @@ function buildCandidateCondition(entered: DuplicateFields, today: CalendarDate):
   const { birthDate } = getAge(entered);
   const toleranceDays = getEstimateToleranceDays(entered, today);
   const hasCloseAge = between(
-    sql`coalesce(${patients.dob}, date(${patients.ageEstimatedOn}, -${patients.estimatedAgeYears} || ' years'))`,
+    birthDateColumn,
     addCalendarDays(birthDate, -toleranceDays),
     addCalendarDays(birthDate, toleranceDays),
   );

@@ -3,6 +3,7 @@ import { and, desc, eq, isNull, ne, or, sql } from 'drizzle-orm';
 import type { Instant } from '@/lib/dates';
 import { isInList } from '@/lib/db/bulk';
 import type { Reader } from '@/lib/db/database';
+import { withoutIndex } from '@/lib/db/planner';
 import { patientColumns, patients, screenings, tasks } from '@/lib/db/schema';
 import type { Patient } from '@/lib/records';
 
@@ -40,9 +41,8 @@ function selectLastVisit(reader: Reader) {
     .where(and(eq(screenings.patientId, patients.id), eq(screenings.enteredInError, false)))
     .orderBy(desc(screenings.performedAt))
     .limit(1);
-  // The unary plus keeps SQLite on the patient's index instead of scanning every completed task.
   const lastVisitTask = reader
-    .select({ at: sql`max(+${tasks.completedAt})` })
+    .select({ at: sql`max(${withoutIndex(tasks.completedAt)})` })
     .from(tasks)
     .where(and(eq(tasks.patientId, patients.id), eq(tasks.status, 'done'), eq(tasks.type, 'visit')));
   return sql<Instant | null>`nullif(max(coalesce(${lastScreening}, ''), coalesce(${lastVisitTask}, '')), '')`;

@@ -16,6 +16,7 @@ import { countPatients, listAreas, listPatients, readLastUsedArea } from './quer
 import { readTimeline } from './timeline';
 
 const FIRST_PAGE = { after: null, limit: 50 };
+const TODAY = '2026-01-12';
 const ACTIVE = { search: '', active: true };
 const [EARLIER, LATER] = ['2026-01-06T09:00:00.000Z', '2026-01-08T09:00:00.000Z'];
 
@@ -32,8 +33,8 @@ describe('the patient list', () => {
   it('pages through namesakes without a gap or a repeat', async () => {
     const namesakes = Array.from({ length: 60 }, () => buildPatient());
     const database = await createDatabase({ patient: namesakes });
-    const firstPage = await listPatients(database, ACTIVE, FIRST_PAGE);
-    const secondPage = await listPatients(database, ACTIVE, { after: firstPage.at(-1)!, limit: 50 });
+    const firstPage = await listPatients(database, ACTIVE, FIRST_PAGE, TODAY);
+    const secondPage = await listPatients(database, ACTIVE, { after: firstPage.at(-1)!, limit: 50 }, TODAY);
     expect([...firstPage, ...secondPage].map(({ id }) => id)).toEqual(namesakes.map(({ id }) => id).sort());
   });
 
@@ -41,18 +42,16 @@ describe('the patient list', () => {
     const database = await createDatabase({
       patient: ['Zawadi', 'Émile', 'baraka'].map((givenName) => buildPatient({ givenName })),
     });
-    expect((await listPatients(database, ACTIVE, FIRST_PAGE)).map(({ givenName }) => givenName)).toEqual([
-      'baraka',
-      'Émile',
-      'Zawadi',
-    ]);
+    expect(
+      (await listPatients(database, ACTIVE, FIRST_PAGE, TODAY)).map(({ givenName }) => givenName),
+    ).toEqual(['baraka', 'Émile', 'Zawadi']);
   });
 
   it('can be limited to one CHW', async () => {
     const database = await createDatabase({ patient: [patient, buildPatient({ assignedChwId: ADMIN_ID })] });
-    expect(await listPatients(database, { ...ACTIVE, assignedChwId: CHW_ID }, FIRST_PAGE)).toMatchObject([
-      { id: patientId },
-    ]);
+    expect(
+      await listPatients(database, { ...ACTIVE, assignedChwId: CHW_ID }, FIRST_PAGE, TODAY),
+    ).toMatchObject([{ id: patientId }]);
   });
 
   it('counts the matches of a search by status', async () => {
@@ -65,7 +64,7 @@ describe('the patient list', () => {
 
 describe('the marks of a patient', () => {
   const flagged = buildScreening({ patientId, urgency: 'urgent', performedAt: EARLIER });
-  const followingReferral = buildReferral({ patientId, createdAt: LATER });
+  const followingReferral = buildReferral({ patientId, urgency: 'urgent', createdAt: LATER });
 
   it.each<[string, RecordLists, boolean, boolean]>([
     ['no records', {}, false, false],
@@ -74,7 +73,7 @@ describe('the marks of a patient', () => {
     [
       'a red flag and a later normal screening',
       { screening: [flagged, buildScreening({ patientId, performedAt: LATER })] },
-      false,
+      true,
       false,
     ],
     ['a red flag and an open referral', { screening: [flagged], referral: [followingReferral] }, false, true],
@@ -103,7 +102,7 @@ describe('the marks of a patient', () => {
       false,
     ],
   ])('follow from %s', async (_description, records, hasRedFlag, isReferred) => {
-    expect(await listPatients(await createDatabase(records), ACTIVE, FIRST_PAGE)).toMatchObject([
+    expect(await listPatients(await createDatabase(records), ACTIVE, FIRST_PAGE, TODAY)).toMatchObject([
       { hasRedFlag, isReferred },
     ]);
   });
@@ -112,7 +111,7 @@ describe('the marks of a patient', () => {
     const workspace = await createTestWorkspace();
     await seedDatabase(workspace.database, { patient: [patient] });
     await registerPatient(workspace, buildPatientDetails({ givenName: 'Zawadi' }));
-    expect(await listPatients(workspace.database, ACTIVE, FIRST_PAGE)).toMatchObject([
+    expect(await listPatients(workspace.database, ACTIVE, FIRST_PAGE, TODAY)).toMatchObject([
       { isUnsynced: false },
       { isUnsynced: true },
     ]);

@@ -1,9 +1,12 @@
-import { and, count, desc, eq, exists, gte, inArray, ne, notExists, or, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, exists, inArray, or, sql, type SQL } from 'drizzle-orm';
 
+import type { CalendarDate } from '@/lib/dates';
 import type { Reader } from '@/lib/db/database';
+import { withoutIndex } from '@/lib/db/planner';
 import { outbox, patientColumns, patients, referrals, screenings } from '@/lib/db/schema';
 import type { Patient } from '@/lib/records';
 import { OPEN_REFERRAL_STATUSES } from '@/lib/referrals/rules';
+import { matchUnreferredRedFlag } from '@/lib/screenings/redFlagReferrals';
 
 import { buildPatientSearchCondition, getSearchColumns } from './search';
 
@@ -15,7 +18,7 @@ export interface PatientFilter {
 }
 
 interface PatientMarks {
-  /** The latest screening has a red flag, and no referral has followed it. */
+  /** A recent red flag still needs a referral. */
   hasRedFlag: boolean;
   isReferred: boolean;
   isUnsynced: boolean;
@@ -38,34 +41,27 @@ function buildFilterCondition({ search, active, assignedChwId }: PatientFilter):
   );
 }
 
-function selectMarks(reader: Reader): Record<keyof PatientMarks, SQL<boolean>> {
-  const selectReferrals = (...conditions: (SQL | undefined)[]) =>
-    reader
-      .select({ id: referrals.id })
-      .from(referrals)
-      .where(and(eq(referrals.patientId, patients.id), ...conditions));
+function selectMarks(reader: Reader, today: CalendarDate): Record<keyof PatientMarks, SQL<boolean>> {
+  const unreferredScreenings = reader
+    .select({ id: screenings.id })
+    .from(screenings)
+    .where(and(eq(screenings.patientId, patients.id), matchUnreferredRedFlag(reader, today)));
+  const openReferrals = reader
+    .select({ id: referrals.id })
+    .from(referrals)
+    .where(
+      and(
+        eq(referrals.patientId, patients.id),
+        inArray(withoutIndex(referrals.status), OPEN_REFERRAL_STATUSES),
+      ),
+    );
   const selectOutboxItems = (condition: SQL | undefined) =>
     reader.select({ id: outbox.id }).from(outbox).where(condition);
-
-  const isUnreferred = notExists(
-    selectReferrals(
-      ne(referrals.status, 'cancelled'),
-      or(eq(referrals.screeningId, screenings.id), gte(referrals.createdAt, screenings.performedAt)),
-    ),
-  );
-  const latestScreeningFlag = reader
-    .select({ hasRedFlag: sql`${screenings.urgency} is not null and ${isUnreferred}` })
-    .from(screenings)
-    .where(and(eq(screenings.patientId, patients.id), eq(screenings.enteredInError, false)))
-    .orderBy(desc(screenings.performedAt))
-    .limit(1);
-  // The unary plus keeps SQLite on the patient's index instead of the status index.
-  const isOpen = inArray(sql`+${referrals.status}`, [...OPEN_REFERRAL_STATUSES]);
   const isPatientItem = eq(outbox.entityId, patients.id);
 
   return {
-    hasRedFlag: sql`coalesce(${latestScreeningFlag}, 0)`.mapWith(Boolean),
-    isReferred: exists(selectReferrals(isOpen)).mapWith(Boolean),
+    hasRedFlag: exists(unreferredScreenings).mapWith(Boolean),
+    isReferred: exists(openReferrals).mapWith(Boolean),
     isUnsynced: exists(selectOutboxItems(or(isPatientItem, eq(outbox.patientId, patients.id)))).mapWith(
       Boolean,
     ),
@@ -80,6 +76,7 @@ export function listPatients(
   reader: Reader,
   filter: PatientFilter,
   { after, limit }: { after: Patient | null; limit: number },
+  today: CalendarDate,
 ): Promise<PatientListItem[]> {
   const isAfterCursor = after
     ? sql`(${patients.searchName}, ${patients.id}) > (${getSearchColumns(after).searchName}, ${after.id})`
@@ -91,7 +88,7 @@ export function listPatients(
     .orderBy(patients.searchName, patients.id)
     .limit(limit);
   return reader
-    .select({ ...patientColumns, ...selectMarks(reader) })
+    .select({ ...patientColumns, ...selectMarks(reader, today) })
     .from(patients)
     .where(inArray(patients.id, pageIds))
     .orderBy(patients.searchName, patients.id);

@@ -1,11 +1,12 @@
 import { and, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 
+import type { CalendarDate } from '@/lib/dates';
 import type { Reader } from '@/lib/db/database';
 import { withoutIndex } from '@/lib/db/planner';
 import { readRecord } from '@/lib/db/recordStore';
 import { patients, referrals, tasks } from '@/lib/db/schema';
 import { getFullName, type PatientIdentity } from '@/lib/patients/labels';
-import { patientNameColumn } from '@/lib/patients/nameColumn';
+import { patientNameColumn } from '@/lib/patients/columns';
 import {
   URGENCIES,
   type Facility,
@@ -15,6 +16,7 @@ import {
   type Task,
 } from '@/lib/records';
 import { listScreeningHistory } from '@/lib/screenings/queries';
+import { findUnreferredScreeningId } from '@/lib/screenings/redFlagReferrals';
 
 import { CLOSED_REFERRAL_STATUSES, OPEN_REFERRAL_STATUSES } from './rules';
 
@@ -96,11 +98,13 @@ export interface ReferralFormData {
   /** Newest first. */
   screenings: Screening[];
   openReferral: Referral | null;
+  unreferredScreeningId: string | null;
 }
 
 export async function readReferralFormData(
   reader: Reader,
   patientId: string,
+  today: CalendarDate,
 ): Promise<ReferralFormData | null> {
   const patient = await readRecord(reader, 'patient', patientId);
   if (!patient) return null;
@@ -114,5 +118,6 @@ export async function readReferralFormData(
     patient,
     screenings: await listScreeningHistory(reader, patientId),
     openReferral: openReferral ?? null,
+    unreferredScreeningId: await findUnreferredScreeningId(reader, patientId, today),
   };
 }

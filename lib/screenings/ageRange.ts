@@ -20,8 +20,12 @@ export interface AgeRange {
   days: Interval;
   months: Interval;
   years: Interval;
-  /** The age for WHO's age-based scores; null when the age is known only in whole years. */
+  /** The midpoint of `days`, for WHO's age-based scores; null when the age is known only in whole years. */
   growthAgeDays: number | null;
+}
+
+export function getMidpoint({ min, max }: Interval): number {
+  return Math.round((min + max) / 2);
 }
 
 function getOldestAge(age: Age): Age {
@@ -42,18 +46,21 @@ export function getAgeRange(patient: AgeFields, visitDate: CalendarDate): AgeRan
     days,
     months: measureAge(getAgeInMonths),
     years: measureAge(getAgeInYears),
-    growthAgeDays: youngest.precision === 'estimated' ? null : days.min,
+    growthAgeDays: youngest.precision === 'estimated' ? null : getMidpoint(days),
   };
 }
 
 export function getAgeRangeFromMonths(ageMonths: number): AgeRange {
-  const minDays = Math.round(ageMonths * DAYS_PER_MONTH);
+  const days = {
+    min: Math.round(ageMonths * DAYS_PER_MONTH),
+    max: Math.floor((ageMonths + 1) * DAYS_PER_MONTH),
+  };
   const ageYears = Math.floor(ageMonths / 12);
   return {
-    days: { min: minDays, max: Math.floor((ageMonths + 1) * DAYS_PER_MONTH) },
+    days,
     months: { min: ageMonths, max: ageMonths },
     years: { min: ageYears, max: ageYears },
-    growthAgeDays: minDays,
+    growthAgeDays: getMidpoint(days),
   };
 }
 

@@ -52,10 +52,11 @@ function changeScreening(
   });
 }
 
+/** The template changes when the corrected answers continue on another, as a pregnancy does on Maternal. */
 export function correctScreening(
   workspace: Workspace,
   screeningId: string,
-  correction: ScreeningResults & { performedAt?: Instant },
+  correction: ScreeningResults & Partial<Pick<Screening, 'performedAt' | 'templateId' | 'templateVersion'>>,
 ): Promise<Screening> {
   return changeScreening(workspace, screeningId, correction);
 }

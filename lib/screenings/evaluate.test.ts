@@ -1,4 +1,5 @@
 import {
+  createPatientAgedDays,
   createPatientAgedMonths,
   createPatientAgedYears,
   createScreenedPatient,
@@ -194,6 +195,14 @@ describe('age', () => {
       lengthHeightCm: '100',
     });
     expect(indicators).toMatchObject({ waz: null, haz: null, whz: expect.any(Number) });
+  });
+
+  test('an age in months is scored at the middle of that month', () => {
+    const inputs = { weightKg: '3.2' };
+    const oneMonthOld = createScreenedPatient({ unit: 'months', monthCount: 1 });
+    expect(evaluateInputs(CHILD_TEMPLATE, oneMonthOld, inputs).indicators.waz).toBe(
+      evaluateInputs(CHILD_TEMPLATE, createPatientAgedDays(46), inputs).indicators.waz,
+    );
   });
 
   test('sex "other" gives no z-score', () => {

@@ -1,5 +1,5 @@
 /** Values that are computed from the measurements. */
-import type { AgeRange } from './ageRange';
+import { getMidpoint, type AgeRange } from './ageRange';
 import { computeZScores, NO_Z_SCORES, type ZScores } from './growth/zScores';
 import { roundHalfUp } from './numbers';
 import type { ScreenedPatient, ScreeningValues } from './types';
@@ -22,11 +22,11 @@ export function getNumberValue(values: ScreeningValues, key: string): number | u
   return typeof value === 'number' ? value : undefined;
 }
 
-export function computeBmi(weightKg: number, heightM: number): number {
+function computeBmi(weightKg: number, heightM: number): number {
   return roundHalfUp(weightKg / heightM ** 2, 1);
 }
 
-export function classifyBmi(bmi: number): RangeClass {
+function classifyBmi(bmi: number): RangeClass {
   if (bmi < 16) return 'veryLow';
   if (bmi < 18.5) return 'low';
   if (bmi < 25) return 'normal';
@@ -41,7 +41,7 @@ export function classifyZScore(zScore: number): RangeClass {
 }
 
 /** Classifies a child of 6 to 59 months. */
-export function classifyMuac(muacCm: number, hasOedema = false): MuacClass {
+function classifyMuac(muacCm: number, hasOedema = false): MuacClass {
   if (hasOedema || muacCm < SEVERE_MUAC_CM) return 'severe';
   return muacCm < MODERATE_MUAC_CM ? 'moderate' : 'normal';
 }
@@ -50,7 +50,7 @@ function computeGrowth(values: ScreeningValues, sex: ScreenedPatient['sex'], age
   if (sex === 'other') return NO_Z_SCORES;
   const scores = computeZScores({
     sex,
-    ageDays: age.growthAgeDays ?? Math.round((age.days.min + age.days.max) / 2),
+    ageDays: getMidpoint(age.days),
     weightKg: getNumberValue(values, 'weightKg'),
     lengthHeightCm: getNumberValue(values, 'lengthHeightCm'),
     position: typeof values.measurementPosition === 'string' ? values.measurementPosition : undefined,

@@ -1,12 +1,12 @@
-import { and, desc, eq, ne } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 
 import type { Database, Reader } from '@/lib/db/database';
 import { readRecord } from '@/lib/db/recordStore';
-import { members, referrals, screenings, templates } from '@/lib/db/schema';
+import { members, screenings, templates } from '@/lib/db/schema';
 import type { Patient, Referral, Screening } from '@/lib/records';
 
 import { readDraft, type ScreeningDraft } from './drafts';
-import { isAtLeastAsUrgent } from './findings';
+import { listFollowingReferrals } from './redFlagReferrals';
 import type { ScreeningTemplate } from './types';
 
 const HISTORY_LIMIT = 60;
@@ -26,33 +26,13 @@ export function listScreeningHistory(reader: Reader, patientId: string): Promise
     .limit(HISTORY_LIMIT);
 }
 
-function listLinkedReferrals(reader: Reader, screening: Screening): Promise<Referral[]> {
-  return reader
-    .select()
-    .from(referrals)
-    .where(
-      and(
-        eq(referrals.patientId, screening.patientId),
-        eq(referrals.screeningId, screening.id),
-        ne(referrals.status, 'cancelled'),
-      ),
-    );
-}
-
-/** Whether the red flags are more urgent than every referral made for them. */
-export function needsReferral({ urgency }: Pick<Screening, 'urgency'>, linkedReferrals: Referral[]): boolean {
-  return (
-    urgency !== null && !linkedReferrals.some((referral) => isAtLeastAsUrgent(referral.urgency, urgency))
-  );
-}
-
 export interface ScreeningFormData {
   patient: Patient;
   /** The other screenings of the patient, newest first. */
   history: Screening[];
   /** The screening that is being corrected; null for a new one. */
   original: Screening | null;
-  linkedReferrals: Referral[];
+  followingReferrals: Referral[];
   draft: ScreeningDraft | null;
 }
 
@@ -72,7 +52,7 @@ export async function readScreeningFormData(
     patient,
     history: history.filter((screening) => screening.id !== screeningId),
     original,
-    linkedReferrals: original ? await listLinkedReferrals(database, original) : [],
+    followingReferrals: original ? await listFollowingReferrals(database, original.id) : [],
     draft: isDraftSaved ? null : draft,
   };
 }
@@ -83,7 +63,7 @@ export interface ScreeningDetail {
   /** The version that the screening was recorded on. */
   template: ScreeningTemplate;
   performerName: string | null;
-  linkedReferrals: Referral[];
+  followingReferrals: Referral[];
 }
 
 export async function readScreeningDetail(
@@ -105,6 +85,6 @@ export async function readScreeningDetail(
     patient,
     template: template.definition,
     performerName: performer?.fullName ?? null,
-    linkedReferrals: await listLinkedReferrals(reader, screening),
+    followingReferrals: await listFollowingReferrals(reader, screeningId),
   };
 }

@@ -30,11 +30,19 @@ export async function submitScreening(
   const { patientId, original, draft, evaluation } = submission;
   const { values, redFlags, urgency, indicators } = evaluation;
   const performedAt = getPerformedAt(draft.visitDate, original, workspace.clock.now());
-  const results = { values, redFlags, urgency, bmi: indicators.bmi, performedAt };
   const { screeningId, templateId, templateVersion } = draft;
+  const results = {
+    templateId,
+    templateVersion,
+    values,
+    redFlags,
+    urgency,
+    bmi: indicators.bmi,
+    performedAt,
+  };
   const screening = original
     ? await correctScreening(workspace, original.id, results)
-    : await saveScreening(workspace, { ...results, id: screeningId, patientId, templateId, templateVersion });
+    : await saveScreening(workspace, { ...results, id: screeningId, patientId });
   await removeDraft(workspace.database, original?.id ?? patientId);
   return screening;
 }

@@ -12,7 +12,8 @@ const MATERNAL_AGE_YEARS = { min: 12, max: 50 };
 const TERM_WEEKS = 42;
 const POSTPARTUM_WEEKS = 6;
 
-export type TemplateMismatch = 'underFive' | 'fiveOrOlder' | 'notMaternal' | 'recentPregnancy';
+type AgeMismatch = 'underFive' | 'fiveOrOlder';
+export type TemplateMismatch = AgeMismatch | 'notMaternal' | 'recentPregnancy';
 
 type PastScreening = Pick<Screening, 'templateId' | 'values' | 'performedAt'>;
 
@@ -29,14 +30,28 @@ function mayBeMaternal(history: PastScreening[], visitDate: CalendarDate): boole
   return elapsedDays <= (remainingWeeks + POSTPARTUM_WEEKS) * 7;
 }
 
+function isUnderFive(patient: ScreenedPatient, visitDate: CalendarDate): boolean {
+  return getAgeRange(patient, visitDate).years.min < CHILD_AGE_LIMIT_YEARS;
+}
+
 /** `history` is the patient's valid screenings, newest first. */
 export function suggestTemplateId(
   patient: ScreenedPatient,
   visitDate: CalendarDate,
   history: PastScreening[] = [],
 ): TemplateId {
-  if (getAgeRange(patient, visitDate).years.min < CHILD_AGE_LIMIT_YEARS) return 'child_under_5';
+  if (isUnderFive(patient, visitDate)) return 'child_under_5';
   return mayBeMaternal(history, visitDate) ? 'maternal' : 'general_adult';
+}
+
+export function findAgeMismatch(
+  templateId: TemplateId,
+  patient: ScreenedPatient,
+  visitDate: CalendarDate,
+): AgeMismatch | null {
+  const isChildTemplate = templateId === 'child_under_5';
+  if (isChildTemplate === isUnderFive(patient, visitDate)) return null;
+  return isChildTemplate ? 'fiveOrOlder' : 'underFive';
 }
 
 export function findTemplateMismatch(
@@ -45,10 +60,9 @@ export function findTemplateMismatch(
   visitDate: CalendarDate,
   history: PastScreening[] = [],
 ): TemplateMismatch | null {
-  const suggestedId = suggestTemplateId(patient, visitDate, history);
-  if (templateId === suggestedId) return null;
-  if (suggestedId === 'child_under_5') return 'underFive';
-  if (templateId === 'child_under_5') return 'fiveOrOlder';
+  if (templateId === suggestTemplateId(patient, visitDate, history)) return null;
+  const ageMismatch = findAgeMismatch(templateId, patient, visitDate);
+  if (ageMismatch) return ageMismatch;
   if (templateId === 'general_adult') return 'recentPregnancy';
   const { years } = getAgeRange(patient, visitDate);
   const hasMaternalAge = years.max >= MATERNAL_AGE_YEARS.min && years.min <= MATERNAL_AGE_YEARS.max;

@@ -51,7 +51,11 @@ describe('a red flag', () => {
     ['before', 6, ['unreferredRedFlag']],
     ['after', 4, []],
   ])('with a referral made %s it (%d days ago) gives %j', async (_, dayCount, expected) => {
-    const referral = buildReferral({ patientId: adult.id, createdAt: getPastInstant(dayCount) });
+    const referral = buildReferral({
+      patientId: adult.id,
+      urgency: 'urgent',
+      createdAt: getPastInstant(dayCount),
+    });
     expect(await listReasons({ screening: [buildRedFlag(5)], referral: [referral] })).toEqual(expected);
   });
 

@@ -17,24 +17,18 @@ import {
   type SQL,
 } from 'drizzle-orm';
 
-import {
-  addCalendarDays,
-  addCalendarMonths,
-  parseCalendarDate,
-  type CalendarDate,
-  type Instant,
-} from '@/lib/dates';
+import { addCalendarMonths, getWindowStart, type Instant } from '@/lib/dates';
 import type { Reader } from '@/lib/db/database';
-import { patients, referrals, screenings, tasks } from '@/lib/db/schema';
+import { patients, screenings, tasks } from '@/lib/db/schema';
+import { birthDateColumn, patientNameColumn } from '@/lib/patients/columns';
 import { getHouseholdKey } from '@/lib/patients/household';
 import { getFullName } from '@/lib/patients/labels';
-import { patientNameColumn } from '@/lib/patients/nameColumn';
 import { URGENCIES } from '@/lib/records';
 import { MODERATE_MUAC_CM } from '@/lib/screenings/indicators';
+import { matchUnreferredRedFlag } from '@/lib/screenings/redFlagReferrals';
 
 import type { RuleContext, Suggestion, SuggestionReason, SuggestionRule } from './types';
 
-const RED_FLAG_WINDOW_DAYS = 90;
 const CHILD_RECHECK_DAYS = 14;
 const CHILD_AGE_LIMIT_MONTHS = 60;
 const PREGNANCY_RECHECK_DAYS = 30;
@@ -48,13 +42,6 @@ const PATIENT_FIELDS = {
   patientName: patientNameColumn.mapWith(String),
   area: patients.area,
 };
-/** `getAge(patient).birthDate` as a column. */
-const BIRTH_DATE = sql`coalesce(${patients.dob}, date(${patients.ageEstimatedOn}, -${patients.estimatedAgeYears} || ' years'))`;
-
-/** The start of the last `dayCount` days, today included. Anything earlier is at least `dayCount` days old. */
-function getWindowStart(today: CalendarDate, dayCount: number): Instant {
-  return parseCalendarDate(addCalendarDays(today, 1 - dayCount)).toISOString();
-}
 
 function matchCaseload(chwId: string): SQL | undefined {
   return and(eq(patients.assignedChwId, chwId), eq(patients.active, true));
@@ -102,17 +89,13 @@ function findChildRechecks(
 ): Promise<Suggestion[]> {
   const { reader, today } = context;
   const measuredAt = selectLatest<Instant>(reader, key, 'time');
-  const isChild = gt(BIRTH_DATE, addCalendarMonths(today, -CHILD_AGE_LIMIT_MONTHS));
+  const isChild = gt(birthDateColumn, addCalendarMonths(today, -CHILD_AGE_LIMIT_MONTHS));
   const isDue = lt(measuredAt, getWindowStart(today, CHILD_RECHECK_DAYS));
   return findRechecks(context, reason, measuredAt, and(isChild, condition, isDue));
 }
 
-/** A recent red flag with no linked or later referral. Only a task that is already due hides it. */
+/** Only a task that is already due hides a red flag. */
 const findUnreferredRedFlags: SuggestionRule = async ({ reader, chwId, today }) => {
-  const isReferralOfScreening = and(
-    eq(referrals.patientId, screenings.patientId),
-    or(eq(referrals.screeningId, screenings.id), gte(referrals.createdAt, screenings.performedAt)),
-  );
   const screenedAt = sql<Instant>`max(${screenings.performedAt})`;
   const rows = await reader
     .select({ ...PATIENT_FIELDS, screenedAt })
@@ -121,11 +104,10 @@ const findUnreferredRedFlags: SuggestionRule = async ({ reader, chwId, today }) 
     .crossJoin(patients)
     .where(
       and(
-        IS_PATIENT_SCREENING,
+        eq(screenings.patientId, patients.id),
         matchCaseload(chwId),
         inArray(screenings.urgency, URGENCIES),
-        gte(screenings.performedAt, getWindowStart(today, RED_FLAG_WINDOW_DAYS)),
-        not(exists(reader.select(ONE).from(referrals).where(isReferralOfScreening))),
+        matchUnreferredRedFlag(reader, today),
         not(matchPendingTask(reader, lte(tasks.dueDate, today))),
       ),
     )

@@ -18,7 +18,7 @@ import { addCalendarDays, parseCalendarDate, type CalendarDate } from '@/lib/dat
 import type { Reader } from '@/lib/db/database';
 import { withoutIndex } from '@/lib/db/planner';
 import { patients, referrals, tasks } from '@/lib/db/schema';
-import { patientNameColumn } from '@/lib/patients/nameColumn';
+import { patientNameColumn } from '@/lib/patients/columns';
 import type { Task, TaskStatus, Urgency } from '@/lib/records';
 import { urgencyRankColumn } from '@/lib/referrals/queries';
 

@@ -47,7 +47,7 @@ export function definePhoneQueries(
   const task = { ...getMiddleItem(caseload.task), patientName: null, urgency: null };
 
   const searchPatients = (search: string) => () =>
-    listPatients(database, { search, active: true }, FIRST_PAGE);
+    listPatients(database, { search, active: true }, FIRST_PAGE, today);
   const listTaskView = (view: TaskView) => () =>
     listTasks(database, { view, today, assigneeId: user.id }, FIRST_PAGE);
   const readOwnProgress = (rangeDays: number) => () =>
@@ -56,9 +56,9 @@ export function definePhoneQueries(
   return {
     'Patients, first page': searchPatients(''),
     'Patients, later page': () =>
-      listPatients(database, { search: '', active: true }, { ...FIRST_PAGE, after: patient }),
+      listPatients(database, { search: '', active: true }, { ...FIRST_PAGE, after: patient }, today),
     'Patients of one CHW': () =>
-      listPatients(database, { search: '', active: true, assignedChwId: user.id }, FIRST_PAGE),
+      listPatients(database, { search: '', active: true, assignedChwId: user.id }, FIRST_PAGE, today),
     'Search, one letter': searchPatients('a'),
     'Search, two names': searchPatients(`${patient.familyName} ${patient.givenName}`),
     'Search, ID': searchPatients('pt-42'),
@@ -88,7 +88,7 @@ export function definePhoneQueries(
     'Referrals, later page': () => listReferrals(database, 'open', { ...FIRST_PAGE, after: referral }),
     'Open referral count': () => countOpenReferrals(database),
     'Referral detail': () => readReferralDetail(database, referral.id),
-    'Referral form': () => readReferralFormData(database, patient.id),
+    'Referral form': () => readReferralFormData(database, patient.id, today),
     'Progress, 7 days': readOwnProgress(7),
     'Progress, 30 days': readOwnProgress(30),
     'Progress, 90 days': readOwnProgress(90),

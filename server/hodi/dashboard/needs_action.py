@@ -59,8 +59,14 @@ def select_overdue_referrals(organization: Organization, chw_id: UUID | None) ->
 
 def select_unreferred_screenings(organization: Organization, chw_id: UUID | None) -> IdSelect:
     window_start = get_recent_period(organization, RED_FLAG_WINDOW_DAYS).starts_at
+    is_sufficient = (Referral.status != "cancelled") & or_(
+        Referral.urgency == Screening.urgency,
+        Referral.urgency == "emergency",
+        Screening.urgency == "routine",
+    )
     # The conditions on org_id and window_start are implied. They let each subquery read one index.
     has_later_referral = exists().where(
+        is_sufficient,
         Referral.patient_id == Screening.patient_id,
         Referral.created_at >= Screening.performed_at,
         Referral.org_id == organization.id,
@@ -78,7 +84,7 @@ def select_unreferred_screenings(organization: Organization, chw_id: UUID | None
         ~Screening.entered_in_error,
         Screening.performed_at >= window_start,
         ~has_later_referral,
-        ~exists().where(Referral.screening_id == Screening.id),
+        ~exists().where(Referral.screening_id == Screening.id, is_sufficient),
         ~has_inactive_patient,
     )
     if chw_id:

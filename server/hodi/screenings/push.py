@@ -16,10 +16,8 @@ FIELD_CODE_BY_VALUE_ERROR = {
 }
 
 
-def build_screening_columns(
-    batch: PushBatch, payload: ScreeningPayload, template_id: str, template_version: int
-) -> dict[str, object]:
-    template = find_template(template_id, template_version)
+def build_screening_columns(batch: PushBatch, payload: ScreeningPayload) -> dict[str, object]:
+    template = find_template(payload.template_id, payload.template_version)
     if template is None:
         raise ApiError(422, ErrorCode.UNKNOWN_TEMPLATE, "templateId or templateVersion is unknown.")
     errors = validate_screening_values(template, payload.values)
@@ -28,6 +26,8 @@ def build_screening_columns(
             {f"values.{key}": FIELD_CODE_BY_VALUE_ERROR[error] for key, error in errors.items()}
         )
     return {
+        "template_id": payload.template_id,
+        "template_version": payload.template_version,
         "values": payload.values,
         "bmi": payload.bmi,
         "red_flags": payload.red_flags,
@@ -41,12 +41,10 @@ def create_screening(batch: PushBatch, edit: Edit[ScreeningPayload]) -> Outcome:
     payload = edit.payload
     patient = require_patient_access(batch, payload.patient_id)
     screening = Screening(
-        **build_screening_columns(batch, payload, payload.template_id, payload.template_version),
+        **build_screening_columns(batch, payload),
         id=edit.record_id,
         patient_id=patient.id,
         assigned_chw_id=patient.assigned_chw_id,
-        template_id=payload.template_id,
-        template_version=payload.template_version,
         performed_by=batch.resolve_author(payload.performed_by, payload.performed_at),
     )
     batch.insert_record(screening, edit.updated_at)
@@ -56,11 +54,9 @@ def create_screening(batch: PushBatch, edit: Edit[ScreeningPayload]) -> Outcome:
 def correct_screening(
     batch: PushBatch, edit: Edit[ScreeningPayload], screening: Screening
 ) -> Outcome:
-    """A correction keeps the screening's patient, performer and template version."""
+    """A correction keeps the screening's patient and performer."""
     batch.require_admin_or_among([screening.performed_by], "correct another user's screening")
-    columns = build_screening_columns(
-        batch, edit.payload, screening.template_id, screening.template_version
-    )
+    columns = build_screening_columns(batch, edit.payload)
     if batch.is_superseded(edit, screening.updated_at, screening.updated_by):
         return Outcome.create_with_server_copy(edit)
     changed_names = batch.update_record(screening, columns, edit.updated_at)

@@ -22,7 +22,7 @@ def count_cases(client, list_name, **query):
 
 
 def create_flagged_screening(factory, patient, **overrides):
-    columns = {"red_flags": ["strokeSigns"], "urgency": "emergency", "performed_at": YESTERDAY}
+    columns = {"red_flags": ["highFever"], "urgency": "urgent", "performed_at": YESTERDAY}
     return factory.create_screening(patient, **columns | overrides)
 
 
@@ -113,6 +113,21 @@ def test_linked_referral_answers_a_red_flag_whatever_its_time(
     factory.create_referral(patient, facility, screening_id=screening.id, created_at=LAST_WEEK)
 
     assert count_cases(admin_client, "unreferred-screenings") == 0
+
+
+@pytest.mark.parametrize("is_linked", [True, False])
+@pytest.mark.parametrize(
+    ("overrides", "expected_count"),
+    [({"urgency": "emergency"}, 0), ({"urgency": "routine"}, 1), ({"status": "cancelled"}, 1)],
+)
+def test_cancelled_or_less_urgent_referral_leaves_the_red_flag_unreferred(
+    admin_client, factory, patient, facility, is_linked, overrides, expected_count
+):
+    screening = create_flagged_screening(factory, patient)
+    link = {"screening_id": screening.id, "created_at": LAST_WEEK} if is_linked else {}
+    factory.create_referral(patient, facility, **{"created_at": NOW} | link | overrides)
+
+    assert count_cases(admin_client, "unreferred-screenings") == expected_count
 
 
 def test_red_flag_of_an_inactive_patient_needs_no_action(admin_client, factory, chw):

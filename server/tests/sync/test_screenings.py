@@ -54,6 +54,15 @@ def test_admin_corrects_any_screening(factory, phone, admin_phone, patient):
     assert phone.pull_record("screening", screening.id)["enteredInError"] is True
 
 
+def test_correction_moves_a_screening_to_another_template(factory, phone, patient):
+    held = phone.pull_record("screening", factory.create_screening(patient).id)
+    correction = {"templateId": "maternal", "values": {"maternalStage": "pregnant"}}
+
+    phone.push_record("screening", held | correction)
+
+    assert phone.pull_record("screening", held["id"])["templateId"] == "maternal"
+
+
 def test_older_correction_loses_and_gets_the_server_copy(phone, admin_phone, patient):
     screening = build_screening(patient.id)
     phone.push_record("screening", screening, updated_at=format_offset(hours=-2))
