@@ -5,13 +5,15 @@ import { useThrottledCallback } from 'use-debounce';
 
 import type { LiveConnection } from '@/lib/services/services';
 
+import { useIsLargeOrganization } from './directory';
 import { useIsOnline } from './network';
 import { REMOTE_QUERY_KEY } from './remoteData';
 import { useServices } from './services';
 import { useUserSession } from './session';
 
-/** In a large organization a live update arrives every second, and the dashboard is a costly query. */
-const REMOTE_REFRESH_INTERVAL_MS = 5_000;
+const REFRESH_INTERVAL_MS = 5_000;
+/** Here a live update arrives every second, and each refresh of the dashboard costs tens of kilobytes. */
+const LARGE_ORGANIZATION_REFRESH_INTERVAL_MS = 60_000;
 
 /** While the app is open: syncs now, on the engine's timers, on reconnecting and on a live update. */
 export function useSyncTriggers(): void {
@@ -21,7 +23,7 @@ export function useSyncTriggers(): void {
   const isOnline = useIsOnline();
   const refreshRemoteQueries = useThrottledCallback(
     () => void queryClient.invalidateQueries({ queryKey: REMOTE_QUERY_KEY }, { cancelRefetch: false }),
-    REMOTE_REFRESH_INTERVAL_MS,
+    useIsLargeOrganization() ? LARGE_ORGANIZATION_REFRESH_INTERVAL_MS : REFRESH_INTERVAL_MS,
   );
 
   useEffect(() => {

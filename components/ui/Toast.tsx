@@ -40,9 +40,17 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     return () => clearTimeout(timer);
   }, [toast]);
 
+  /** A plain confirmation gives way to the next touch. Returning false leaves the touch to its target. */
+  function dismissConfirmation(): boolean {
+    if (toast && !toast.action && !toast.isError) setToast(undefined);
+    return false;
+  }
+
   return (
     <ToastContext value={setToast}>
-      {children}
+      <View className="flex-1" onStartShouldSetResponderCapture={dismissConfirmation}>
+        {children}
+      </View>
       {toast && <Toast {...toast} onDismiss={() => setToast(undefined)} />}
     </ToastContext>
   );
