@@ -29,7 +29,7 @@ export function ChoiceField<Value>({
   ...fieldProps
 }: ChoiceFieldProps<Value>): ReactElement {
   // Gives short labels equal columns. A longer label takes the width that it needs.
-  const minWidthClass = options.length % 2 === 0 ? 'min-w-[48.5%]' : 'min-w-[31%]';
+  const minWidthClass = options.length % 2 === 0 ? 'min-w-[48.5%]' : 'min-w-[29%]';
   return (
     <Field {...fieldProps}>
       <View
@@ -50,7 +50,7 @@ export function ChoiceField<Value>({
               aria-checked={isSelected}
               onPress={() => onChange(option.value)}
               className={clsx(
-                'min-h-12 max-w-full grow flex-row items-center gap-1.5 rounded-input border-2 px-2.5 py-2 active:opacity-70',
+                'min-h-12 max-w-full grow flex-row items-center gap-1.5 rounded-input border-2 p-2 active:opacity-70',
                 minWidthClass,
                 isSelected ? selectedClass : 'border-border bg-surface',
               )}

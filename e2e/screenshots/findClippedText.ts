@@ -51,3 +51,20 @@ export function findClippedText(page: Page): Promise<string[]> {
     return problems;
   });
 }
+
+/** Returns the visible placeholders that are wider than their input, which cannot wrap them. */
+export function findClippedPlaceholders(page: Page): Promise<string[]> {
+  return page
+    .locator('input:placeholder-shown')
+    .filter({ visible: true })
+    .evaluateAll((inputs: HTMLInputElement[]) =>
+      inputs.flatMap((input) => {
+        const style = getComputedStyle(input);
+        const context = document.createElement('canvas').getContext('2d')!;
+        context.font = `${style.fontSize} ${style.fontFamily}`;
+        const contentWidth =
+          input.clientWidth - parseFloat(style.paddingLeft) - parseFloat(style.paddingRight);
+        return context.measureText(input.placeholder).width > contentWidth ? [input.placeholder] : [];
+      }),
+    );
+}

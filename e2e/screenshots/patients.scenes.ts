@@ -108,9 +108,15 @@ defineScene('a conflicting edit and a deletion', null, async ({ phone, t, captur
   await capture('patient-conflict-banner');
 });
 
-defineScene('patients during the first sync', null, async ({ phone, page, t, capture }) => {
-  const pictureTaken = phone.openTab(t('navigation.patients')).then(() => capture('patients-first-sync'));
-  await page.route(PULL_URL_PATTERN, (route) => pictureTaken.then(() => route.continue()));
+defineScene('the first sync', null, async ({ phone, page, t, capture }) => {
+  async function captureTabs(): Promise<void> {
+    await expect(phone.getText(t('sync.downloading'))).toBeVisible();
+    await capture('today-first-sync');
+    await phone.openTab(t('navigation.patients'));
+    await capture('patients-first-sync');
+  }
+  const picturesTaken = captureTabs();
+  await page.route(PULL_URL_PATTERN, (route) => picturesTaken.then(() => route.continue()));
   await phone.signIn(TEST_LOGINS.chw);
 });
 

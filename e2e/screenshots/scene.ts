@@ -8,7 +8,8 @@ import { TEST_LOGINS, type TestUser } from '@/dev/testLogins';
 import { expect, test } from '@/e2e/support/fixtures';
 import type { Phone } from '@/e2e/support/Phone';
 
-import { findClippedText } from './findClippedText';
+import { findBrokenWords } from './findBrokenWords';
+import { findClippedPlaceholders, findClippedText } from './findClippedText';
 import { SCREENSHOT_SETTINGS } from './settings';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
@@ -16,6 +17,7 @@ const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const DECORATIVE_CHECKBOX = '[aria-hidden="true"]:has(> * > input[type="checkbox"])';
 /** Concerns a browser's keyboard focus. A phone's screen reader scrolls any scroll view. */
 const BROWSER_ONLY_RULES = ['scrollable-region-focusable'];
+const STABILITY_IMAGE_OPTIONS = { scale: 'css', type: 'jpeg' } as const;
 const STABILITY_INTERVAL_MS = 300;
 const MAX_STABILITY_ATTEMPTS = 10;
 
@@ -29,10 +31,10 @@ export interface SceneContext {
 
 /** Returns once two successive pictures are equal. A spinner never settles, hence the attempt limit. */
 async function waitForStableScreen(page: Page): Promise<void> {
-  let previousImage = await page.screenshot({ scale: 'css' });
+  let previousImage = await page.screenshot(STABILITY_IMAGE_OPTIONS);
   for (let attempt = 0; attempt < MAX_STABILITY_ATTEMPTS; attempt += 1) {
     await page.waitForTimeout(STABILITY_INTERVAL_MS);
-    const image = await page.screenshot({ scale: 'css' });
+    const image = await page.screenshot(STABILITY_IMAGE_OPTIONS);
     if (image.equals(previousImage)) return;
     previousImage = image;
   }
@@ -53,6 +55,8 @@ async function captureScreen(page: Page, name: string): Promise<void> {
     path: path.join(ROOT_DIRECTORY, 'screenshots', test.info().project.name, `${name}.png`),
   });
   expect.soft(await findClippedText(page), `Clipped text in ${name}`).toEqual([]);
+  expect.soft(await findClippedPlaceholders(page), `Clipped placeholders in ${name}`).toEqual([]);
+  expect.soft(await findBrokenWords(page), `Broken words in ${name}`).toEqual([]);
   if (SCREENSHOT_SETTINGS.runsAccessibilityScan) {
     expect.soft(await findAccessibilityViolations(page), `Accessibility violations in ${name}`).toEqual([]);
   }

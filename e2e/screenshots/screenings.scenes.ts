@@ -1,3 +1,6 @@
+import { registerPatient } from '@/e2e/support/patients';
+import { startScreening } from '@/e2e/support/screenings';
+
 import { defineScene, type SceneContext } from './scene';
 
 async function pickPatient(
@@ -69,6 +72,14 @@ defineScene('child screening', 'chw', async (context) => {
   await phone.getField(t('screenings.fields.lengthHeightCm')).fill('74');
   await answer(context, t('screenings.fields.measurementPosition'), t('screenings.options.lying'));
   await capture('screening-child-growth', { height: 1500 });
+});
+
+defineScene('a child whose age is known only in years', 'chw', async ({ phone, t, capture }) => {
+  await phone.goOffline();
+  await registerPatient(phone, { givenName: 'Zawadi', familyName: 'Akoth', sex: 'female', age: 4 });
+  await startScreening(phone, 'child_under_5');
+  await phone.getText(t('screenings.fields.reportedAgeMonths')).scrollIntoViewIfNeeded();
+  await capture('screening-child-age-in-months', { height: 950 });
 });
 
 defineScene('maternal screening', 'chw', async (context) => {
