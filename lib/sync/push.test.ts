@@ -31,6 +31,15 @@ describe('push', () => {
     expect(backend.requests.map(({ push }) => (push ? 'push' : 'pull'))).toEqual(['push', 'pull']);
   });
 
+  it('pulls one page first on a phone that has no cursor', async () => {
+    const { backend, createPhone } = await setUp();
+    const newPhone = await createPhone();
+    await createTask(newPhone, buildTask());
+    backend.controls.pageSize = 4;
+    await newPhone.sync();
+    expect(backend.requests.map(({ push }) => (push ? 'push' : 'pull'))).toEqual(['pull', 'push', 'pull']);
+  });
+
   it('empties the outbox and stores the ID of a new patient', async () => {
     const { phone } = await setUp();
     const { id } = await registerPatient(phone, buildPatientDetails());

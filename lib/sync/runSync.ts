@@ -18,16 +18,50 @@ export interface SyncContext {
   onProgress(progress: { hasDataChanged: boolean }): Promise<void>;
 }
 
-async function pushOutbox({ workspace, syncApi, onProgress }: SyncContext): Promise<void> {
+/** `hasNewItems` means that the page has made outbox items ready to send. */
+async function pullPage({
+  workspace,
+  syncApi,
+  onProgress,
+}: SyncContext): Promise<{ hasMore: boolean; hasNewItems: boolean }> {
+  const state = await readSyncState(workspace.database);
+  const page = await syncApi.pull(state.cursor);
+  const hasNewItems = await workspace.database.runTransaction((transaction) =>
+    storePullPage(transaction, workspace, page),
+  );
+  await onProgress({
+    hasDataChanged: !state.isDownloadComplete || countPageRecords(page) + page.removals.length > 0,
+  });
+  return { hasMore: page.hasMore, hasNewItems };
+}
+
+/** Returns whether the pull has made outbox items ready to send. */
+async function pullChanges(context: SyncContext): Promise<boolean> {
+  let hasNewItems = false;
+  for (;;) {
+    const page = await pullPage(context);
+    hasNewItems ||= page.hasNewItems;
+    if (!page.hasMore) return hasNewItems;
+  }
+}
+
+async function pushOutbox(context: SyncContext): Promise<void> {
+  const { workspace, syncApi, onProgress } = context;
   const { database, clock, createId } = workspace;
   for (;;) {
     const batch = await database.runTransaction(claimBatch);
     if (batch.length === 0) return;
 
     const { cursor } = await readSyncState(database);
+    if (cursor === null) {
+      // A download carries no removals from before its first page. A record pushed before that page,
+      // for a patient who has moved to someone else, would stay on this phone.
+      await pullPage(context);
+      continue;
+    }
     const response = await syncApi.push({
       sentAt: clock.now().toISOString(),
-      cursor: cursor ?? undefined,
+      cursor,
       items: batch.map(toPushItem),
     });
     await database.runTransaction(async (transaction) => {
@@ -35,21 +69,6 @@ async function pushOutbox({ workspace, syncApi, onProgress }: SyncContext): Prom
       await updateSyncState(transaction, measureClock(clock, response.serverTime));
     });
     await onProgress({ hasDataChanged: true });
-  }
-}
-
-/** Returns whether the pull has made outbox items ready to send. */
-async function pullChanges({ workspace, syncApi, onProgress }: SyncContext): Promise<boolean> {
-  let hasNewItems = false;
-  for (;;) {
-    const state = await readSyncState(workspace.database);
-    const page = await syncApi.pull(state.cursor);
-    if (await workspace.database.runTransaction((transaction) => storePullPage(transaction, workspace, page)))
-      hasNewItems = true;
-    await onProgress({
-      hasDataChanged: !state.isDownloadComplete || countPageRecords(page) + page.removals.length > 0,
-    });
-    if (!page.hasMore) return hasNewItems;
   }
 }
 

@@ -1,6 +1,9 @@
 import { createBackendEnvironment } from '@/dev/backend/environment';
 import { findFreePort, LOOPBACK_HOST } from '@/dev/backend/ports';
 import { updatePatient } from '@/lib/patients/commands';
+import { saveScreening } from '@/lib/screenings/commands';
+import { resetVisibleRecords } from '@/lib/sync/pullPage';
+import { buildScreening } from '@/test/factories';
 
 import { SETUP_TIMEOUT_MS, startTestBackend, type Backend } from './support/backend';
 import { createPhone, type Phone } from './support/phones';
@@ -131,6 +134,17 @@ it('a patient edit whose response is lost 10 times makes one version and one act
     client.GET('/activity', { params: { query: { action: 'updated' } } }),
   );
   expect(items).toHaveLength(1);
+});
+
+it('a screening saved before the first download leaves the phone of a CHW who lost the patient', async () => {
+  const { server, admin, phone, patient } = await setUp();
+  await phone.sync();
+  await phone.database.runTransaction(resetVisibleRecords);
+  await saveScreening(phone, buildScreening({ patientId: patient.id }));
+  await server.reassignPatient(admin, patient.id, phone.user.id, admin.user.id);
+
+  expect(await phone.sync()).toMatchObject(SYNCED);
+  expect((await phone.readRecords()).screening).toEqual([]);
 });
 
 describe('with Redis and SMTP unreachable', () => {

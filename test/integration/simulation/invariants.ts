@@ -30,8 +30,10 @@ export function readOutbox({ workspace }: SimulatedPhone): Promise<OutboxItem[]>
 export function checkOutbox(items: OutboxItem[], ledger: Ledger): string[] {
   const uncreatedIds = items.filter((item) => item.baseRecord === null).map((item) => item.entityId);
   return items.flatMap(({ entityType, entityId, state, refusal, payload }) => {
+    const isFromFormerReceiver =
+      refusal?.code === 'forbidden' && 'incoming' in payload && payload.incoming !== null;
     const isExplained = refusal
-      ? CONFLICT_CODES.includes(refusal.code!) || ledger.invalidIds.has(entityId)
+      ? CONFLICT_CODES.includes(refusal.code!) || ledger.invalidIds.has(entityId) || isFromFormerReceiver
       : getReferencedIds(payload).some((id) => uncreatedIds.includes(id));
     return isExplained ? [] : [`The ${entityType} ${entityId} is ${state} with ${JSON.stringify(refusal)}.`];
   });
