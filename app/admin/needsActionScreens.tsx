@@ -49,13 +49,14 @@ export function OverdueReferralsScreen({ navigation }: ScreenProps<'OverdueRefer
       renderItem={({ id, patientId, patientName, facilityName, chwName, urgency, followUpDate }) => (
         <ListRow
           title={patientName}
-          details={[
-            joinDetails(facilityName, chwName),
-            t('dashboard.followUpWas', { date: formatDate(followUpDate) }),
-          ]}
-          status={<UrgencyChip urgency={urgency} />}
+          details={[facilityName, chwName, t('dashboard.followUpWas', { date: formatDate(followUpDate) })]}
+          leading={<Avatar name={patientName} />}
           onPress={() => navigation.navigate('ReferralDetail', { referralId: id, patientId })}
-        />
+        >
+          <View className="mt-1 flex-row">
+            <UrgencyChip urgency={urgency} />
+          </View>
+        </ListRow>
       )}
     />
   );
@@ -76,9 +77,13 @@ export function UnreferredScreeningsScreen(): ReactElement {
             joinDetails(...redFlags.map((flag) => getFindingLabel(t, flag))),
             joinDetails(formatDay(performedAt), chwName),
           ]}
-          status={<UrgencyChip urgency={urgency} />}
+          leading={<Avatar name={patientName} />}
           onPress={() => openScreening(id, patientId)}
-        />
+        >
+          <View className="mt-1 flex-row">
+            <UrgencyChip urgency={urgency} />
+          </View>
+        </ListRow>
       )}
     />
   );

@@ -25,7 +25,7 @@ export function AgeFields({ control }: { control: PatientFormControl }): ReactEl
         name="ageUnit"
         render={({ value, onChange }) => (
           <Field label={t('patients.age')}>
-            <FilterChips options={unitOptions} value={value} onChange={onChange} />
+            <FilterChips isStretched options={unitOptions} value={value} onChange={onChange} />
           </Field>
         )}
       />

@@ -25,13 +25,13 @@ export function DateRangeFields({
     <View className="flex-row flex-wrap gap-2">
       <DateField
         label={t('exports.startDate')}
-        className="grow basis-40"
+        className="grow basis-44"
         value={startDate}
         onChange={(date) => onChange({ startDate: date, endDate: date > endDate ? date : endDate })}
       />
       <DateField
         label={t('exports.endDate')}
-        className="grow basis-40"
+        className="grow basis-44"
         value={endDate}
         onChange={(date) => onChange({ startDate: date < startDate ? date : startDate, endDate: date })}
       />
