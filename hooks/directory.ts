@@ -1,17 +1,13 @@
-import {
-  keepPreviousData,
-  useInfiniteQuery,
-  type QueryKey,
-  type UseInfiniteQueryResult,
-} from '@tanstack/react-query';
+import type { QueryKey, UseInfiniteQueryResult } from '@tanstack/react-query';
 
+import type { Page } from '@/lib/api/page';
 import type { Database } from '@/lib/db/database';
 import type { UserSession } from '@/lib/session/userSession';
 
 import { useIsAdmin } from './account';
 import { useLocalList, type PageRequest } from './localData';
 import { useIsOnline } from './network';
-import { REMOTE_QUERY_KEY } from './remoteData';
+import { useRemoteList } from './remoteData';
 import { useUserSession } from './session';
 import { useSyncStatus } from './sync';
 
@@ -25,23 +21,15 @@ export function useIsLargeOrganization(): boolean {
 export function useDirectoryList<Item>(
   key: QueryKey,
   readLocalPage: (database: Database, page: PageRequest<Item>) => Promise<Item[]>,
-  fetchPage: (
-    session: UserSession,
-    cursor: string | undefined,
-  ) => Promise<{ items: Item[]; nextCursor: string | null }>,
+  fetchPage: (session: UserSession, cursor: string | undefined) => Promise<Page<Item>>,
 ): UseInfiniteQueryResult<Item[]> {
   const session = useUserSession();
   const isOnline = useIsOnline();
   const isRemote = useIsLargeOrganization() && isOnline;
   const localList = useLocalList(key, readLocalPage);
-  const remoteList = useInfiniteQuery({
-    enabled: isRemote,
-    queryKey: [...REMOTE_QUERY_KEY, ...key],
-    queryFn: ({ pageParam }) => fetchPage(session, pageParam),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    select: (data) => data.pages.flatMap((page) => page.items),
-    placeholderData: keepPreviousData,
+  const remoteList = useRemoteList(key, (_api, cursor) => fetchPage(session, cursor), {
+    isEnabled: isRemote,
+    keepsPreviousData: true,
   });
   return isRemote ? remoteList : localList;
 }

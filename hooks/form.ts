@@ -19,7 +19,7 @@ function getFieldCodes(error: unknown): Record<string, string> {
 }
 
 /** Shows a failed request beside the fields that caused it, or else as the form's `root` error. */
-export function showRequestError<Values extends FieldValues, Output>(
+function showRequestError<Values extends FieldValues, Output>(
   t: TFunction,
   form: UseFormReturn<Values, unknown, Output>,
   error: unknown,

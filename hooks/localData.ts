@@ -22,7 +22,7 @@ import { useUserSession } from './session';
 export const LOCAL_QUERY_KEY = ['local'];
 
 const PAGE_SIZE = 50;
-const LOCAL_QUERY_OPTIONS = { networkMode: 'always', staleTime: Infinity, retry: false } as const;
+export const LOCAL_QUERY_OPTIONS = { networkMode: 'always', staleTime: Infinity, retry: false } as const;
 
 export function useLocalQuery<Data>(
   key: QueryKey,

@@ -2,6 +2,7 @@ import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-qu
 
 import type { Database } from '@/lib/db/database';
 
+import { LOCAL_QUERY_OPTIONS } from './localData';
 import { useUserSession } from './session';
 
 /** Reads once per mount, so that a sync which removes the record cannot close a half-filled form. */
@@ -12,12 +13,10 @@ export function useLocalSnapshot<Data>(
 ): UseQueryResult<Data> {
   const { database } = useUserSession().workspace;
   return useQuery({
+    ...LOCAL_QUERY_OPTIONS,
     enabled: isEnabled,
     queryKey: ['snapshot', ...key],
     queryFn: () => read(database),
-    networkMode: 'always',
-    staleTime: Infinity,
     gcTime: 0,
-    retry: false,
   });
 }

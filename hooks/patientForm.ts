@@ -2,6 +2,8 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useDebounce } from 'use-debounce';
 
 import { readRecord } from '@/lib/db/recordStore';
+import { listMembers } from '@/lib/members/queries';
+import { getActiveMemberId } from '@/lib/members/rules';
 import { findLikelyDuplicates, type DuplicateFields } from '@/lib/patients/duplicates';
 import { EMPTY_FORM_VALUES, toHouseholdValues } from '@/lib/patients/formValues';
 import { listAreas, readLastUsedArea } from '@/lib/patients/queries';
@@ -42,8 +44,11 @@ export function useRegistrationValues({
     return {
       ...EMPTY_FORM_VALUES,
       area: (await readLastUsedArea(database, user.id)) ?? user.area ?? '',
-      assignedChwId: user.role === 'admin' ? (assignedChwId ?? '') : user.id,
       ...(relative && toHouseholdValues(relative)),
+      assignedChwId:
+        user.role === 'admin'
+          ? getActiveMemberId(await listMembers(database), relative?.assignedChwId ?? assignedChwId)
+          : user.id,
     };
   });
 }

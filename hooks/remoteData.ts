@@ -1,4 +1,5 @@
 import {
+  keepPreviousData,
   useInfiniteQuery,
   useMutation,
   useQuery,
@@ -10,6 +11,7 @@ import {
 } from '@tanstack/react-query';
 
 import type { ApiClient } from '@/lib/api/client';
+import type { Page } from '@/lib/api/page';
 
 import { useUserSession } from './session';
 
@@ -25,23 +27,21 @@ export function useRemoteQuery<Data>(
   return useQuery({ queryKey: [...REMOTE_QUERY_KEY, ...key], queryFn: () => request(api) });
 }
 
-export interface Page<Item> {
-  items: Item[];
-  nextCursor: string | null;
-}
-
 /** A keyset-paged route as one array. */
 export function useRemoteList<Item>(
   key: QueryKey,
   requestPage: (api: ApiClient, cursor: string | undefined) => Promise<Page<Item>>,
+  { isEnabled = true, keepsPreviousData = false } = {},
 ): UseInfiniteQueryResult<Item[]> {
   const { api } = useUserSession();
   return useInfiniteQuery({
+    enabled: isEnabled,
     queryKey: [...REMOTE_QUERY_KEY, ...key],
     queryFn: ({ pageParam }) => requestPage(api, pageParam),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     select: (data) => data.pages.flatMap((page) => page.items),
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
 }
 

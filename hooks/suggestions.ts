@@ -8,7 +8,7 @@ import { listSuggestions } from '@/lib/suggestions/listSuggestions';
 import type { Suggestion } from '@/lib/suggestions/types';
 import { createTask, deleteTask } from '@/lib/tasks/commands';
 
-import { LOCAL_QUERY_KEY, useLocalWrite } from './localData';
+import { LOCAL_QUERY_KEY, LOCAL_QUERY_OPTIONS, useLocalWrite } from './localData';
 import { useUserSession } from './session';
 import { useToday } from './today';
 
@@ -17,13 +17,11 @@ export function useSuggestions(limit: number): UseQueryResult<Suggestion[]> {
   const { database, user } = useUserSession().workspace;
   const today = useToday();
   return useQuery({
+    ...LOCAL_QUERY_OPTIONS,
     enabled: useIsFocused(),
     queryKey: [...LOCAL_QUERY_KEY, 'suggestions', today, limit],
     queryFn: () => listSuggestions({ reader: database, chwId: user.id, today }, limit),
     placeholderData: keepPreviousData,
-    networkMode: 'always',
-    staleTime: Infinity,
-    retry: false,
   });
 }
 

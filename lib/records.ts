@@ -23,12 +23,6 @@ export type UserStatus = Member['status'];
 
 export const SEXES = ['female', 'male', 'other'] as const satisfies Sex[];
 export const URGENCIES = ['routine', 'urgent', 'emergency'] as const satisfies Urgency[];
-export const REFERRAL_STATUSES = [
-  'open',
-  'received',
-  'completed',
-  'cancelled',
-] as const satisfies ReferralStatus[];
 export const TASK_TYPES = ['visit', 'follow_up', 'other'] as const satisfies TaskType[];
 export const TASK_STATUSES = ['pending', 'done', 'cancelled'] as const satisfies TaskStatus[];
 

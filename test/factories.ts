@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { PatientDetails } from '@/lib/patients/details';
-import type { Facility, IncomingSummary, Member, Patient, Referral, Screening, Task } from '@/lib/records';
+import type { Facility, IncomingSummary, Patient, Referral, Screening, Task } from '@/lib/records';
 
 /** The IDs of the fake backend's first two users. The factories assign every record to the CHW. */
 export const CHW_ID = '00000000-0000-4000-8000-0000000000c1';
@@ -122,17 +122,6 @@ export function buildFacility(overrides: Partial<Facility> = {}): Facility {
     archived: false,
     receiverIds: [],
     updatedAt: CREATED_AT,
-    ...overrides,
-  };
-}
-
-export function buildMember(overrides: Partial<Member> = {}): Member {
-  return {
-    id: randomUUID(),
-    fullName: 'Grace Wanjiru',
-    role: 'chw',
-    area: 'Kibera',
-    status: 'active',
     ...overrides,
   };
 }

@@ -18,7 +18,7 @@ import { useDashboard } from '@/hooks/dashboard';
 import { useFormat } from '@/hooks/format';
 import { useMemberName } from '@/hooks/members';
 import { useManagedUser } from '@/hooks/users';
-import { joinDetails } from '@/lib/i18n/format';
+import { describeMember } from '@/lib/members/labels';
 import { hasActivity, type RangeDays } from '@/lib/progress/figures';
 import { describeLastSync } from '@/lib/users/labels';
 
@@ -32,7 +32,7 @@ export function ChwDetailScreen({ navigation, route }: ScreenProps<'ChwDetail'>)
   return (
     <StackScreen
       title={query.data?.fullName ?? storedName}
-      subtitle={query.data && joinDetails(t(`common.role.${query.data.role}`), query.data.area)}
+      subtitle={query.data && describeMember(t, query.data)}
     >
       <QueryView query={query}>
         {(user) => (

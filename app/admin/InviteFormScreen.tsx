@@ -21,7 +21,7 @@ export function InviteFormScreen({ navigation }: ScreenProps<'InviteForm'>): Rea
   });
   const { control, formState } = form;
   const allowLeaving = useDiscardGuard(formState.isDirty);
-  const submit = useRequestSubmit(form, async (values) => {
+  const submitForm = useRequestSubmit(form, async (values) => {
     const invite = await inviteCreation.mutateAsync({ ...values, area: values.area || null });
     allowLeaving();
     navigation.replace('InviteCode', { invite });
@@ -32,7 +32,7 @@ export function InviteFormScreen({ navigation }: ScreenProps<'InviteForm'>): Rea
       title={t('chws.invite')}
       submitLabel={t('chws.sendInvite')}
       formState={formState}
-      onSubmit={submit}
+      onSubmit={submitForm}
     >
       <FormField
         control={control}

@@ -13,10 +13,10 @@ import { SelectField } from '@/components/ui/SelectField';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useToast } from '@/components/ui/Toast';
 import { useAccountActions } from '@/hooks/accountActions';
-import { useMembers } from '@/hooks/members';
+import { useMemberOptions, useMembers } from '@/hooks/members';
 import { useIsOnline } from '@/hooks/network';
 import { useManagedUser, useReassignment } from '@/hooks/users';
-import { joinDetails } from '@/lib/i18n/format';
+import type { Member } from '@/lib/records';
 
 export function ReassignPatientsScreen({ navigation, route }: ScreenProps<'ReassignPatients'>): ReactElement {
   const { t } = useTranslation();
@@ -26,9 +26,9 @@ export function ReassignPatientsScreen({ navigation, route }: ScreenProps<'Reass
   const userQuery = useManagedUser(userId);
   const reassignment = useReassignment(userId);
   const { confirmDeactivation } = useAccountActions(userId);
-  const recipients = (useMembers().data ?? []).filter(
-    ({ id, status }) => id !== userId && status === 'active',
-  );
+  const isRecipient = ({ id, status }: Member): boolean => id !== userId && status === 'active';
+  const recipientOptions = useMemberOptions(isRecipient);
+  const hasOtherChw = useMembers().data?.some((member) => isRecipient(member) && member.role === 'chw');
   const [toChwId, setToChwId] = useState<string>();
   const [isSubmitted, setIsSubmitted] = useState(false);
   // Undefined means all of the user's patients.
@@ -43,7 +43,7 @@ export function ReassignPatientsScreen({ navigation, route }: ScreenProps<'Reass
     );
   }
 
-  const submit = (): void => {
+  const submitReassignment = (): void => {
     setIsSubmitted(true);
     if (toChwId === undefined) return;
     reassignment.mutate(
@@ -64,7 +64,7 @@ export function ReassignPatientsScreen({ navigation, route }: ScreenProps<'Reass
   const fields = (
     <>
       <OfflineBanner />
-      {!recipients.some(({ role }) => role === 'chw') && (
+      {hasOtherChw === false && (
         <Banner
           tone="info"
           title={t('chws.noOtherChw')}
@@ -76,11 +76,7 @@ export function ReassignPatientsScreen({ navigation, route }: ScreenProps<'Reass
         label={t('chws.reassignTo')}
         hint={t('chws.reassignHint')}
         error={isSubmitted && !toChwId ? t('validation.choose') : undefined}
-        options={recipients.map(({ id, fullName, role, area }) => ({
-          value: id,
-          label: fullName,
-          description: joinDetails(t(`common.role.${role}`), area),
-        }))}
+        options={recipientOptions}
         value={toChwId}
         onChange={setToChwId}
       />
@@ -113,7 +109,7 @@ export function ReassignPatientsScreen({ navigation, route }: ScreenProps<'Reass
             label={t('chws.reassignCount', { count })}
             isBusy={reassignment.isPending}
             isDisabled={!isOnline || count === 0}
-            onPress={submit}
+            onPress={submitReassignment}
           />
         </>
       }

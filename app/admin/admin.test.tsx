@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { screen } from '@testing-library/react-native';
 
 import type { RecordLists } from '@/lib/sync/serverChanges';
@@ -182,6 +184,39 @@ describe("a CHW's account", () => {
     await press(/^Move to/);
     await press(/Naomi Achieng/, 'radio');
   }
+
+  async function openDeactivatedChw() {
+    const user = buildManagedUser({ id: randomUUID(), fullName: 'Samuel Okoth', status: 'inactive' });
+    await renderApp({
+      user: 'admin',
+      prepare: (backend) => backend.createUser({ ...user, email: 'samuel@example.org' }),
+      routes: {
+        'GET /dashboard': () => buildDashboard(),
+        'GET /users': () => ({ users: [user, ADMIN] }),
+        'GET /invites': () => ({ invites: [] }),
+        [`GET /users/${user.id}`]: () => user,
+      },
+    });
+    await openTab('CHWs');
+    await press(/Samuel Okoth/);
+  }
+
+  test("a new task from a deactivated CHW's list asks for an assignee", async () => {
+    await openDeactivatedChw();
+    await press('Tasks');
+    await press('New task');
+    await press('Save');
+    expect(await screen.findByText('Choose one.')).toBeOnTheScreen();
+  });
+
+  test("a new patient from a deactivated CHW's list asks for a CHW", async () => {
+    await openDeactivatedChw();
+    await press('Patients');
+    await press('Register first patient');
+    await press('Female', 'radio');
+    await press('Save');
+    expect(await screen.findByText('Choose one.')).toBeOnTheScreen();
+  });
 
   test('the list warns about a CHW not synced for 7 days', async () => {
     const users = [buildManagedUser({ lastSyncedAt: '2026-01-03T09:00:00.000Z' }), ADMIN];

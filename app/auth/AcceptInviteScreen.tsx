@@ -21,14 +21,14 @@ export function AcceptInviteScreen({ route }: ScreenProps<'AcceptInvite'>): Reac
     resetOptions: { keepDirtyValues: true },
   });
   const { control } = form;
-  const submit = useSessionForm(form, (authApi, values) => authApi.acceptInvite({ ...values, language }));
+  const submitForm = useSessionForm(form, (authApi, values) => authApi.acceptInvite({ ...values, language }));
 
   return (
     <RequestFormScreen
       title={t('auth.acceptInvite')}
       submitLabel={t('auth.join')}
       formState={form.formState}
-      onSubmit={submit}
+      onSubmit={submitForm}
     >
       <FormField
         control={control}

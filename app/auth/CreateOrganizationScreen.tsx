@@ -35,7 +35,7 @@ export function CreateOrganizationScreen(): ReactElement {
   });
   const { control } = form;
   const timeZone = device.getTimeZone();
-  const submit = useSessionForm(form, (authApi, values) =>
+  const submitForm = useSessionForm(form, (authApi, values) =>
     authApi.registerOrganization({ ...values, timeZone, language }),
   );
   useDiscardGuard(form.formState.isDirty);
@@ -45,7 +45,7 @@ export function CreateOrganizationScreen(): ReactElement {
       title={t('auth.createOrganization')}
       submitLabel={t('auth.createOrganization')}
       formState={form.formState}
-      onSubmit={submit}
+      onSubmit={submitForm}
     >
       <FormField
         control={control}

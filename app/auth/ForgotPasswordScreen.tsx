@@ -19,7 +19,7 @@ export function ForgotPasswordScreen({ navigation, route }: ScreenProps<'ForgotP
   const { t } = useTranslation();
   const services = useServices();
   const form = useForm({ resolver: yupResolver(createForgotPasswordSchema(t)), defaultValues: route.params });
-  const submit = useRequestSubmit(form, async ({ email }) => {
+  const submitForm = useRequestSubmit(form, async ({ email }) => {
     await createPublicAuthApi(services).requestPasswordReset({ email });
     navigation.navigate('ResetPassword', { email, isMailSent: true });
   });
@@ -29,7 +29,7 @@ export function ForgotPasswordScreen({ navigation, route }: ScreenProps<'ForgotP
       title={t('auth.forgotPassword')}
       submitLabel={t('auth.sendCode')}
       formState={form.formState}
-      onSubmit={submit}
+      onSubmit={submitForm}
     >
       <FormField
         control={form.control}

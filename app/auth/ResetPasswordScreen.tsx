@@ -22,14 +22,14 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): Re
     resetOptions: { keepDirtyValues: true },
   });
   const { control } = form;
-  const submit = useSessionForm(form, (authApi, values) => authApi.resetPassword(values));
+  const submitForm = useSessionForm(form, (authApi, values) => authApi.resetPassword(values));
 
   return (
     <RequestFormScreen
       title={t('auth.newPassword')}
       submitLabel={t('auth.changePassword')}
       formState={form.formState}
-      onSubmit={submit}
+      onSubmit={submitForm}
     >
       {isMailSent && (
         <Banner tone="info" icon="mail" title={t('auth.checkMail')} message={t('auth.checkMailHint')} />

@@ -24,14 +24,14 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
     resolver: yupResolver(createSignInSchema(t)),
     defaultValues: { email: endedSession?.email ?? '', password: '' },
   });
-  const submit = useSessionForm(form, (authApi, values) => authApi.signIn(values));
+  const submitForm = useSessionForm(form, (authApi, values) => authApi.signIn(values));
 
   return (
     <RequestFormScreen
       title={t('auth.signIn')}
       submitLabel={t('auth.signIn')}
       formState={form.formState}
-      onSubmit={submit}
+      onSubmit={submitForm}
       onBack={() => navigation.popTo('Welcome')}
     >
       {endedSession && (
@@ -49,7 +49,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
           <PasswordField
             label={t('auth.password')}
             autoComplete="current-password"
-            onSubmitEditing={submit}
+            onSubmitEditing={submitForm}
             {...field}
           />
         )}

@@ -21,7 +21,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
     resolver: yupResolver(createChangePasswordSchema(t)),
     defaultValues: { currentPassword: '', newPassword: '' },
   });
-  const submit = useRequestSubmit(form, async (values) => {
+  const submitForm = useRequestSubmit(form, async (values) => {
     await authApi.changePassword(values);
     showToast({ message: t('auth.passwordChanged') });
     navigation.goBack();
@@ -32,7 +32,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
       title={t('auth.changePassword')}
       submitLabel={t('common.save')}
       formState={form.formState}
-      onSubmit={submit}
+      onSubmit={submitForm}
     >
       <FormField
         control={form.control}
@@ -42,7 +42,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
             label={t('auth.currentPassword')}
             autoComplete="current-password"
             {...field}
-            error={field.error && t('auth.wrongPassword')}
+            error={field.error && field.value ? t('auth.wrongPassword') : field.error}
           />
         )}
       />

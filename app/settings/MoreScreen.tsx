@@ -14,7 +14,7 @@ import { TabScreen } from '@/components/ui/TabScreen';
 import { useAccount, useIsAdmin } from '@/hooks/account';
 import { useHasPin } from '@/hooks/pin';
 import { useSignOut } from '@/hooks/signOut';
-import { joinDetails } from '@/lib/i18n/format';
+import { describeMember } from '@/lib/members/labels';
 
 const ADMIN_LINKS = [
   { route: 'PatientList', icon: 'users', labelKey: 'navigation.patients' },
@@ -43,7 +43,7 @@ export function MoreScreen(): ReactElement {
       <ListCard>
         <ListRow
           title={user.fullName}
-          details={[joinDetails(t(`common.role.${user.role}`), user.area), organization.name]}
+          details={[describeMember(t, user), organization.name]}
           leading={<Avatar name={user.fullName} />}
           onPress={() => navigation.navigate('Profile')}
         />

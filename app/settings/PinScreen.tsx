@@ -35,7 +35,7 @@ export function PinScreen({ navigation }: ScreenProps<'Pin'>): ReactElement {
     setFirstPin(firstPin ? undefined : pin);
   }
 
-  async function turnOff(): Promise<void> {
+  async function confirmPinRemoval(): Promise<void> {
     const isConfirmed = await confirm({
       title: t('lock.turnOff'),
       message: t('lock.turnOffMessage'),
@@ -56,7 +56,7 @@ export function PinScreen({ navigation }: ScreenProps<'Pin'>): ReactElement {
         onComplete={submitPin}
       />
       <ErrorBanner error={pinChange.error} />
-      {hasPin && <Button label={t('lock.turnOff')} variant="dangerText" onPress={turnOff} />}
+      {hasPin && <Button label={t('lock.turnOff')} variant="dangerText" onPress={confirmPinRemoval} />}
     </StackScreen>
   );
 }

@@ -27,7 +27,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
     defaultValues: { fullName: user.fullName },
   });
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
-  const submit = useRequestSubmit(form, async (values) => {
+  const submitForm = useRequestSubmit(form, async (values) => {
     await profileUpdate.mutateAsync(values);
     showToast({ message: t('common.saved') });
     allowLeaving();
@@ -40,7 +40,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
       subtitle={t(`common.role.${user.role}`)}
       submitLabel={t('common.save')}
       formState={form.formState}
-      onSubmit={submit}
+      onSubmit={submitForm}
     >
       <FormField control={form.control} name="fullName" render={(field) => <FullNameField {...field} />} />
       <ListCard>

@@ -319,6 +319,11 @@ describe('the profile', () => {
     expect(await screen.findByText('This is not your current password.')).toBeOnTheScreen();
   });
 
+  test('an empty current password is asked for, not called wrong', async () => {
+    await changePassword('');
+    expect(await screen.findByText('Fill this in.')).toBeOnTheScreen();
+  });
+
   test('a language chosen offline is saved to the profile after reconnecting', async () => {
     const bodies: unknown[] = [];
     const routes = { 'PATCH /me': async (request: Request) => (bodies.push(await request.json()), {}) };

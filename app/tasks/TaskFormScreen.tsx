@@ -6,9 +6,11 @@ import { TaskForm } from '@/components/tasks/TaskForm';
 import { QueryView } from '@/components/ui/QueryView';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useAccount, useIsAdmin } from '@/hooks/account';
+import { useMembers } from '@/hooks/members';
 import { usePatient } from '@/hooks/patients';
 import { useTaskSnapshot } from '@/hooks/tasks';
 import { useToday } from '@/hooks/today';
+import { getActiveMemberId } from '@/lib/members/rules';
 
 export function TaskFormScreen({ route }: ScreenProps<'TaskForm'>): ReactElement {
   const { taskId, patientId = null, assigneeId } = route.params ?? {};
@@ -20,7 +22,10 @@ function NewTask({ patientId, assigneeId }: { patientId: string | null; assignee
   const isAdmin = useIsAdmin();
   const today = useToday();
   const { data: patient } = usePatient(patientId);
-  const defaultAssigneeId = isAdmin ? (assigneeId ?? patient?.assignedChwId ?? '') : user.id;
+  const { data: members } = useMembers();
+  const defaultAssigneeId = isAdmin
+    ? getActiveMemberId(members ?? [], assigneeId ?? patient?.assignedChwId)
+    : user.id;
   return (
     <TaskForm
       initialValues={{

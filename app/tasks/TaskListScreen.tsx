@@ -7,12 +7,11 @@ import { PartialListBanner } from '@/components/patients/PartialListBanner';
 import { FirstSyncGate } from '@/components/sync/FirstSyncGate';
 import { CompleteTaskButton } from '@/components/tasks/CompleteTaskButton';
 import { TaskRow } from '@/components/tasks/TaskRow';
-import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FilterChips } from '@/components/ui/FilterChips';
 import { FloatingButton } from '@/components/ui/FloatingButton';
 import type { Option } from '@/components/ui/option';
-import { QueryFallback } from '@/components/ui/QueryView';
+import { QueryList } from '@/components/ui/QueryList';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useAccount, useIsAdmin } from '@/hooks/account';
 import { useMemberName } from '@/hooks/members';
@@ -67,20 +66,14 @@ export function TaskListScreen({ navigation, route }: ScreenProps<'TaskList'>): 
         <FilterChips options={viewOptions} value={view} onChange={setView} />
         <PartialListBanner />
       </View>
-      <CardList
+      <QueryList
         key={view}
-        items={list.data ?? []}
-        getKey={(task) => task.id}
+        query={list}
         renderItem={renderTask}
-        onEndReached={() => list.hasNextPage && !list.isFetching && list.fetchNextPage()}
         empty={
-          list.data ? (
-            <FirstSyncGate>
-              <EmptyState icon="check-square" title={t('tasks.empty')} message={t('tasks.emptyHint')} />
-            </FirstSyncGate>
-          ) : (
-            <QueryFallback query={list} />
-          )
+          <FirstSyncGate>
+            <EmptyState icon="check-square" title={t('tasks.empty')} message={t('tasks.emptyHint')} />
+          </FirstSyncGate>
         }
       />
     </StackScreen>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ENTITY_ICONS } from '@/components/ui/entityIcons';
 import { IconCircle, type IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Tone } from '@/components/ui/tones';
@@ -11,11 +12,11 @@ import { describeActivity, type ActivityEntry } from '@/lib/activity/sentences';
 import { joinDetails } from '@/lib/i18n/format';
 
 const APPEARANCES: Record<ActivityEntry['entityType'], { name: IconName; tone: Tone }> = {
-  patient: { name: 'user', tone: 'primary' },
-  screening: { name: 'clipboard', tone: 'primary' },
-  referral: { name: 'send', tone: 'info' },
-  task: { name: 'check-square', tone: 'primary' },
-  facility: { name: 'map-pin', tone: 'neutral' },
+  patient: { name: ENTITY_ICONS.patient, tone: 'primary' },
+  screening: { name: ENTITY_ICONS.screening, tone: 'primary' },
+  referral: { name: ENTITY_ICONS.referral, tone: 'info' },
+  task: { name: ENTITY_ICONS.task, tone: 'primary' },
+  facility: { name: ENTITY_ICONS.facility, tone: 'neutral' },
   user: { name: 'shield', tone: 'neutral' },
   invite: { name: 'mail', tone: 'neutral' },
   organization: { name: 'briefcase', tone: 'neutral' },

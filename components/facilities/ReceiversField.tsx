@@ -8,7 +8,7 @@ import { IconCircle } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { OptionPicker } from '@/components/ui/OptionPicker';
-import { useMembers } from '@/hooks/members';
+import { useMemberOptions, useMembers } from '@/hooks/members';
 
 interface ReceiversFieldProps {
   value: string[];
@@ -20,7 +20,7 @@ export function ReceiversField({ value: receiverIds, onChange }: ReceiversFieldP
   const members = useMembers().data ?? [];
   const [isPicking, setIsPicking] = useState(false);
   const receivers = members.filter(({ id }) => receiverIds.includes(id));
-  const candidates = members.filter(({ id, status }) => status === 'active' && !receiverIds.includes(id));
+  const candidates = useMemberOptions(({ id, status }) => status === 'active' && !receiverIds.includes(id));
 
   return (
     <Field label={t('facilities.receivers')} isOptional hint={t('facilities.receiversHint')}>
@@ -52,11 +52,7 @@ export function ReceiversField({ value: receiverIds, onChange }: ReceiversFieldP
       <OptionPicker
         isOpen={isPicking}
         title={t('facilities.addReceiver')}
-        options={candidates.map(({ id, fullName, role }) => ({
-          value: id,
-          label: fullName,
-          description: t(`common.role.${role}`),
-        }))}
+        options={candidates}
         value={null}
         onChange={(id: string) => onChange([...receiverIds, id])}
         onClose={() => setIsPicking(false)}

@@ -5,10 +5,9 @@ import { ScrollView, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 
 import { FirstSyncGate } from '@/components/sync/FirstSyncGate';
-import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FilterChips } from '@/components/ui/FilterChips';
-import { QueryFallback } from '@/components/ui/QueryView';
+import { QueryList } from '@/components/ui/QueryList';
 import { SearchField } from '@/components/ui/TextField';
 import { useFormat } from '@/hooks/format';
 import { useHasNoPatients, usePatientCounts, usePatientList } from '@/hooks/patients';
@@ -80,14 +79,12 @@ function SearchableList({
         {children}
         <PartialListBanner />
       </View>
-      <CardList
+      <QueryList
         // A new key scrolls the new results to the top.
         key={`${active}/${search}`}
-        items={list.data ?? []}
-        getKey={(patient) => patient.id}
+        query={list}
         renderItem={(patient) => <PatientRow patient={patient} onPress={() => onSelect(patient)} />}
-        onEndReached={() => void list.fetchNextPage({ cancelRefetch: false })}
-        empty={list.data ? <NoResults search={search} active={active} /> : <QueryFallback query={list} />}
+        empty={<NoResults search={search} active={active} />}
       />
     </>
   );

@@ -5,11 +5,10 @@ import { View } from 'react-native';
 
 import { PartialListBanner } from '@/components/patients/PartialListBanner';
 import { FirstSyncGate } from '@/components/sync/FirstSyncGate';
-import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FilterChips } from '@/components/ui/FilterChips';
 import { FloatingButton } from '@/components/ui/FloatingButton';
-import { QueryFallback } from '@/components/ui/QueryView';
+import { QueryList } from '@/components/ui/QueryList';
 import { useAccount } from '@/hooks/account';
 import { useFacilities } from '@/hooks/facilities';
 import { useFormat } from '@/hooks/format';
@@ -59,10 +58,9 @@ export function ReferralBrowser(): ReactElement {
         />
         <PartialListBanner />
       </View>
-      <CardList
+      <QueryList
         key={state}
-        items={list.data ?? []}
-        getKey={(referral) => referral.id}
+        query={list}
         renderItem={(referral) => (
           <ReferralRow
             referral={referral}
@@ -70,8 +68,7 @@ export function ReferralBrowser(): ReactElement {
             isIncoming={receivingFacilityIds.includes(referral.facilityId)}
           />
         )}
-        onEndReached={() => list.hasNextPage && !list.isFetching && list.fetchNextPage()}
-        empty={list.data ? <FirstSyncGate>{emptyState}</FirstSyncGate> : <QueryFallback query={list} />}
+        empty={<FirstSyncGate>{emptyState}</FirstSyncGate>}
       />
     </>
   );

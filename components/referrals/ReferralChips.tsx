@@ -11,7 +11,7 @@ interface Appearance {
   icon: IconName;
 }
 
-export const URGENCY_APPEARANCES: Record<Urgency, Appearance> = {
+const URGENCY_APPEARANCES: Record<Urgency, Appearance> = {
   routine: { tone: 'neutral', icon: 'calendar' },
   urgent: { tone: 'warning', icon: 'clock' },
   emergency: { tone: 'danger', icon: 'alert-triangle' },

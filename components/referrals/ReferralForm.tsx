@@ -53,7 +53,7 @@ export function ReferralForm(props: ReferralFormProps): ReactElement {
   const { control, handleSubmit, formState } = useForm({
     resolver: yupResolver(createReferralSchema(t)),
     defaultValues: {
-      facilityId: facilities.length === 1 ? facilities[0]?.id : '',
+      facilityId: facilities.length === 1 ? (facilities[0]?.id ?? '') : '',
       urgency: screening?.urgency ?? 'routine',
       reason: screening ? buildReferralReason(localizer, screening) : '',
       screeningId,

@@ -2,21 +2,13 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconCircle, type IconName } from '@/components/ui/Icon';
+import { ENTITY_ICONS } from '@/components/ui/entityIcons';
+import { IconCircle } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { useFormat } from '@/hooks/format';
 import { describeErrorCode } from '@/lib/i18n/errors';
 import { joinDetails } from '@/lib/i18n/format';
-import type { EntityType } from '@/lib/records';
 import type { OutboxEntry, RefusedEntry } from '@/lib/sync/outboxQueries';
-
-const ENTITY_ICONS: Record<EntityType, IconName> = {
-  patient: 'user',
-  screening: 'clipboard',
-  referral: 'send',
-  task: 'check-square',
-  facility: 'map-pin',
-};
 
 export function getEntryTitle(t: TFunction, entry: OutboxEntry): string {
   if (entry.entityType === 'facility') return entry.record.name;

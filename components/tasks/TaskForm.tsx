@@ -16,10 +16,9 @@ import { useToast } from '@/components/ui/Toast';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { useIsAdmin } from '@/hooks/account';
 import { useLocalWrite } from '@/hooks/localData';
-import { useMembers } from '@/hooks/members';
+import { useMemberOptions } from '@/hooks/members';
 import { useServices } from '@/hooks/services';
 import { useToday } from '@/hooks/today';
-import { joinDetails } from '@/lib/i18n/format';
 import { TASK_TYPES, type Task } from '@/lib/records';
 import { createTask, updateTask } from '@/lib/tasks/commands';
 import { getTaskTitle } from '@/lib/tasks/labels';
@@ -38,7 +37,9 @@ export function TaskForm({ task, initialValues }: TaskFormProps): ReactElement {
   const showToast = useToast();
   const isAdmin = useIsAdmin();
   const today = useToday();
-  const { data: members = [] } = useMembers();
+  const assigneeOptions = useMemberOptions(
+    ({ id, status }) => status === 'active' || id === task?.assigneeId,
+  );
   const [newTaskId] = useState(useServices().createId);
   const { control, handleSubmit, formState } = useForm({
     resolver: yupResolver(createTaskSchema(t)),
@@ -64,13 +65,6 @@ export function TaskForm({ task, initialValues }: TaskFormProps): ReactElement {
   );
 
   const typeOptions = TASK_TYPES.map((value) => ({ value, label: t(`tasks.types.${value}`) }));
-  const assigneeOptions = members
-    .filter(({ id, status }) => status === 'active' || id === task?.assigneeId)
-    .map(({ id, fullName, role, area }) => ({
-      value: id,
-      label: fullName,
-      description: joinDetails(t(`common.role.${role}`), area),
-    }));
 
   return (
     <StackScreen

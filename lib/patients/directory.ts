@@ -1,6 +1,7 @@
 // The server's patient directory, for an admin whose organization is too large to download.
 import type { ApiClient } from '@/lib/api/client';
 import { ApiError } from '@/lib/api/errors';
+import type { Page } from '@/lib/api/page';
 import type { Patient } from '@/lib/records';
 import { storeFetchedRecords } from '@/lib/sync/serverChanges';
 import type { Workspace } from '@/lib/workspace';
@@ -11,7 +12,7 @@ export function fetchPatientPage(
   api: ApiClient,
   filter: PatientFilter,
   cursor: string | undefined,
-): Promise<{ items: Patient[]; nextCursor: string | null }> {
+): Promise<Page<Patient>> {
   return api.request((client) =>
     client.GET('/directory/patients', { params: { query: { ...filter, cursor } } }),
   );

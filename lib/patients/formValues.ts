@@ -70,7 +70,6 @@ export function toHouseholdValues(relative: Patient): Partial<PatientFormValues>
     area: relative.area,
     phone: formatPhone(relative.phone ?? ''),
     householdHead: getHouseholdHead(relative),
-    assignedChwId: relative.assignedChwId,
   };
 }
 

@@ -1,4 +1,5 @@
 import type { ApiClient } from '@/lib/api/client';
+import type { Page } from '@/lib/api/page';
 import { getFullName } from '@/lib/patients/labels';
 import { storeFetchedRecords } from '@/lib/sync/serverChanges';
 import type { Workspace } from '@/lib/workspace';
@@ -11,7 +12,7 @@ export async function fetchReferralPage(
   workspace: Workspace,
   state: ReferralState,
   cursor: string | undefined,
-): Promise<{ items: ReferralItem[]; nextCursor: string | null }> {
+): Promise<Page<ReferralItem>> {
   const { items, patients, nextCursor } = await api.request((client) =>
     client.GET('/directory/referrals', { params: { query: { state, cursor } } }),
   );

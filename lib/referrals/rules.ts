@@ -1,7 +1,9 @@
 import { addCalendarDays, type CalendarDate } from '@/lib/dates';
 import type { Referral, ReferralStatus, Urgency } from '@/lib/records';
 
-export const FOLLOW_UP_DAYS: Record<Urgency, number> = { routine: 7, urgent: 2, emergency: 1 };
+export const MAX_REASON_LENGTH = 500;
+
+const FOLLOW_UP_DAYS: Record<Urgency, number> = { routine: 7, urgent: 2, emergency: 1 };
 
 export const OPEN_REFERRAL_STATUSES: ReferralStatus[] = ['open', 'received'];
 export const CLOSED_REFERRAL_STATUSES: ReferralStatus[] = ['completed', 'cancelled'];

@@ -4,7 +4,9 @@ import { object, string, type ObjectSchema } from 'yup';
 import { URGENCIES, type Urgency } from '@/lib/records';
 import { createRequiredTextSchema } from '@/lib/validation';
 
-const MAX_TEXT_LENGTH = 500;
+import { MAX_REASON_LENGTH } from './rules';
+
+const MAX_NOTE_LENGTH = 500;
 
 export interface ReferralFormValues {
   facilityId: string;
@@ -17,11 +19,11 @@ export function createReferralSchema(t: TFunction): ObjectSchema<ReferralFormVal
   return object({
     facilityId: string().required(t('validation.choose')),
     urgency: string().oneOf(URGENCIES).required(t('validation.choose')),
-    reason: createRequiredTextSchema(t, MAX_TEXT_LENGTH),
+    reason: createRequiredTextSchema(t, MAX_REASON_LENGTH),
     screeningId: string().defined().nullable(),
   });
 }
 
 export function createCancellationSchema(t: TFunction): ObjectSchema<{ note: string }> {
-  return object({ note: createRequiredTextSchema(t, MAX_TEXT_LENGTH) });
+  return object({ note: createRequiredTextSchema(t, MAX_NOTE_LENGTH) });
 }

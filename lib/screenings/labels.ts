@@ -1,19 +1,18 @@
 /** Text for templates and screenings. Keys come from the server, so an unknown one displays as itself. */
 import type { TFunction } from 'i18next';
 
-import { joinDetails } from '@/lib/i18n/format';
+import { joinDetails, type Formatter } from '@/lib/i18n/format';
 import type { Screening } from '@/lib/records';
+import { MAX_REASON_LENGTH } from '@/lib/referrals/rules';
 
 import { convertToInputUnit, getInputUnit } from './fieldInput';
 import { getNumberValue } from './indicators';
 import type { FieldError, Finding, ScreeningTemplate, ScreeningValues, TemplateField } from './types';
 
-const MAX_REASON_LENGTH = 500;
 export const BLOOD_PRESSURE_KEYS = ['systolicBp', 'diastolicBp'];
 
-export interface Localizer {
+export interface Localizer extends Pick<Formatter, 'formatNumber'> {
   t: TFunction;
-  formatNumber: (value: number, fractionDigits?: number) => string;
 }
 
 function translateKey(t: TFunction, groups: string[], key: string): string {
@@ -49,7 +48,7 @@ export function getUnitLabel(t: TFunction, unit: string): string {
   return unit === 'celsius' ? '°C' : translateKey(t, ['units'], unit);
 }
 
-export function formatQuantity({ t, formatNumber }: Localizer, value: number, unit: string): string {
+function formatQuantity({ t, formatNumber }: Localizer, value: number, unit: string): string {
   return `${formatNumber(value)} ${getUnitLabel(t, unit)}`;
 }
 

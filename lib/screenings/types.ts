@@ -1,12 +1,11 @@
 import type { components } from '@/lib/api/schema.generated';
 import type { AgeFields } from '@/lib/patients/age';
-import type { ScreeningValues, Sex, Urgency } from '@/lib/records';
+import type { ScreeningTemplate, ScreeningValues, Sex, Urgency } from '@/lib/records';
 
-export type { ScreeningValues, Urgency };
+export type { ScreeningTemplate, ScreeningValues, Urgency };
 
 type Schemas = components['schemas'];
 
-export type ScreeningTemplate = Schemas['ScreeningTemplate'];
 export type TemplateId = ScreeningTemplate['id'];
 export type StepId = ScreeningTemplate['steps'][number];
 export type TemplateField = Schemas['TemplateField'];

@@ -7,7 +7,7 @@ import { outbox } from '@/lib/db/schema';
 
 import { getReferencedIds, readUncreatedIds, type OutboxItem } from './outbox';
 
-export const MAX_BATCH_SIZE = 500;
+const MAX_BATCH_SIZE = 500;
 
 async function selectBatch(transaction: Transaction): Promise<OutboxItem[]> {
   const uncreatedIds = await readUncreatedIds(transaction);

@@ -13,7 +13,7 @@ export const NEW_DOWNLOAD_STATE = {
   remainingCount: null,
 };
 
-export const INITIAL_SYNC_STATE: SyncState = {
+const INITIAL_SYNC_STATE: SyncState = {
   ...NEW_DOWNLOAD_STATE,
   id: 1,
   scope: 'full',

@@ -1,4 +1,5 @@
 import type { ApiClient } from '@/lib/api/client';
+import type { Page } from '@/lib/api/page';
 import { getFullName } from '@/lib/patients/labels';
 import { TASK_STATUSES } from '@/lib/records';
 import { storeFetchedRecords } from '@/lib/sync/serverChanges';
@@ -12,7 +13,7 @@ export async function fetchTaskPage(
   workspace: Workspace,
   { view, assigneeId }: TaskFilter,
   cursor: string | undefined,
-): Promise<{ items: TaskItem[]; nextCursor: string | null }> {
+): Promise<Page<TaskItem>> {
   const status = TASK_STATUSES.find((candidate) => candidate === view);
   const { items, patients, nextCursor } = await api.request((client) =>
     client.GET('/directory/tasks', { params: { query: { status, assigneeId, cursor } } }),
