@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, type Resolver } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { TextInputInstance } from 'react-native';
 
@@ -45,7 +45,12 @@ export function PatientForm(props: PatientFormProps): ReactElement {
   const today = useToday();
   const familyNameRef = useRef<TextInputInstance>(null);
   const { control, handleSubmit, formState } = useForm<PatientFormValues, unknown, ValidPatientFormValues>({
-    resolver: yupResolver(createPatientSchema(t, today)),
+    // `yupResolver` types its input as its output, but `sex` is null until it is chosen.
+    resolver: yupResolver(createPatientSchema(t, today)) as Resolver<
+      PatientFormValues,
+      unknown,
+      ValidPatientFormValues
+    >,
     defaultValues,
   });
   const allowLeaving = useDiscardGuard(formState.isDirty);

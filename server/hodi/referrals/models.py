@@ -30,8 +30,9 @@ class Referral(SyncedModel):
             "org_id",
             "created_at",
             "id",
-            postgresql_include=["created_by", "status", "patient_id"],
+            postgresql_include=["created_by", "status", "patient_id", "urgency"],
         ),
+        Index(None, "screening_id", postgresql_include=["status", "urgency"]),
         Index(
             "ix_referrals_open",
             "org_id",
@@ -45,7 +46,7 @@ class Referral(SyncedModel):
     patient_id: Mapped[UUID] = mapped_column(index=True)
     # A copy of the patient's, so that the pull needs no join.
     assigned_chw_id: Mapped[UUID]
-    screening_id: Mapped[UUID | None] = mapped_column(index=True)
+    screening_id: Mapped[UUID | None]
     facility_id: Mapped[UUID]
     urgency: Mapped[Urgency]
     reason: Mapped[str]

@@ -32,7 +32,7 @@ class Screening(SyncedModel):
             "org_id",
             "performed_at",
             "id",
-            postgresql_include=["patient_id"],
+            postgresql_include=["patient_id", "urgency"],
             postgresql_where="urgency IS NOT NULL AND NOT entered_in_error",
         ),
     )

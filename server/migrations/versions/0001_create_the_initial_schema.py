@@ -462,7 +462,7 @@ def upgrade() -> None:
         "screenings",
         ["org_id", "performed_at", "id"],
         unique=False,
-        postgresql_include=["patient_id"],
+        postgresql_include=["patient_id", "urgency"],
         postgresql_where="urgency IS NOT NULL AND NOT entered_in_error",
     )
     op.create_index(
@@ -565,10 +565,16 @@ def upgrade() -> None:
         "referrals",
         ["org_id", "created_at", "id"],
         unique=False,
-        postgresql_include=["created_by", "status", "patient_id"],
+        postgresql_include=["created_by", "status", "patient_id", "urgency"],
     )
     op.create_index(op.f("ix_referrals_patient_id"), "referrals", ["patient_id"], unique=False)
-    op.create_index(op.f("ix_referrals_screening_id"), "referrals", ["screening_id"], unique=False)
+    op.create_index(
+        op.f("ix_referrals_screening_id"),
+        "referrals",
+        ["screening_id"],
+        unique=False,
+        postgresql_include=["status", "urgency"],
+    )
     op.create_table(
         "tasks",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -660,12 +666,16 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_tasks_assignee_id_change_number_id"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_assigned_chw_id_change_number_id"), table_name="tasks")
     op.drop_table("tasks")
-    op.drop_index(op.f("ix_referrals_screening_id"), table_name="referrals")
+    op.drop_index(
+        op.f("ix_referrals_screening_id"),
+        table_name="referrals",
+        postgresql_include=["status", "urgency"],
+    )
     op.drop_index(op.f("ix_referrals_patient_id"), table_name="referrals")
     op.drop_index(
         op.f("ix_referrals_org_id_created_at_id"),
         table_name="referrals",
-        postgresql_include=["created_by", "status", "patient_id"],
+        postgresql_include=["created_by", "status", "patient_id", "urgency"],
     )
     op.drop_index(op.f("ix_referrals_org_id_change_number_id"), table_name="referrals")
     op.drop_index(
@@ -687,7 +697,7 @@ def downgrade() -> None:
     op.drop_index(
         "ix_screenings_flagged",
         table_name="screenings",
-        postgresql_include=["patient_id"],
+        postgresql_include=["patient_id", "urgency"],
         postgresql_where="urgency IS NOT NULL AND NOT entered_in_error",
     )
     op.drop_index(op.f("ix_screenings_assigned_chw_id_change_number_id"), table_name="screenings")
