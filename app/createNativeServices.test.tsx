@@ -1,9 +1,15 @@
 import NetInfo from '@react-native-community/netinfo';
-import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
+import {
+  allowScreenCaptureAsync,
+  enableAppSwitcherProtectionAsync,
+  preventScreenCaptureAsync,
+} from 'expo-screen-capture';
 import * as SecureStore from 'expo-secure-store';
+import { Platform } from 'react-native';
 
 import { createNativeServices } from './createNativeServices';
 
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
 jest.mock('expo-sqlite', () => ({}));
 jest.mock('expo-screen-capture');
@@ -29,6 +35,12 @@ test('releasing a screenshot block releases the same key', () => {
   expect(jest.mocked(allowScreenCaptureAsync).mock.calls).toEqual([
     jest.mocked(preventScreenCaptureAsync).mock.lastCall,
   ]);
+});
+
+test('only iOS needs a separate blur for the app switcher', () => {
+  jest.mocked(enableAppSwitcherProtectionAsync).mockClear();
+  services.screenCapture.block();
+  expect(enableAppSwitcherProtectionAsync).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
 });
 
 test.each([

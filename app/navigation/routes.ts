@@ -34,7 +34,6 @@ export type ScreenProps<Name extends keyof RootParamList> = NativeStackScreenPro
 type AppParamList = RootParamList;
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads this namespace.
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging needs an interface.
     interface RootParamList extends AppParamList {}

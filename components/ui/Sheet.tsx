@@ -62,7 +62,10 @@ function OpenSheet({ title, onClose, badge, isContentDraggable = true, children 
 
   useEffect(() => {
     Keyboard.dismiss();
-    modalRef.current?.present();
+    const modal = modalRef.current;
+    modal?.present();
+    // Unmounting alone would leave a sheet on screen whose opening animation has not started yet.
+    return () => modal?.dismiss();
   }, []);
 
   useBackButton(onClose);

@@ -18,14 +18,15 @@ function setUp({ hasSqlCipher = true } = {}) {
     };
   };
   jest.mocked(openDatabaseAsync).mockResolvedValue({ prepareAsync, closeAsync: jest.fn() } as never);
-  const driver = createNativeSqlDriver({ secureStorage: createMemoryStorage(), requireEncryption: true });
+  const secureStorage = createMemoryStorage();
+  const driver = createNativeSqlDriver({ secureStorage, requireEncryption: true });
 
   async function readFirstStatement(name: string) {
     statements.length = 0;
     await driver.openDatabase(name);
     return statements[0];
   }
-  return { driver, readFirstStatement };
+  return { driver, secureStorage, readFirstStatement };
 }
 
 function getLastOpenedFileName() {
@@ -66,6 +67,16 @@ describe('createNativeSqlDriver', () => {
     const firstFileName = getLastOpenedFileName();
     await setUp().driver.openDatabase('a.db');
     expect(getLastOpenedFileName()).not.toBe(firstFileName);
+  });
+
+  it('opens the same file after a failed read of the key', async () => {
+    const { driver, secureStorage } = setUp();
+    await driver.openDatabase('a.db');
+    const firstFileName = getLastOpenedFileName();
+    jest.spyOn(secureStorage, 'getItem').mockRejectedValueOnce(new Error('The keystore is busy.'));
+    await expect(driver.openDatabase('a.db')).rejects.toThrow('The keystore is busy.');
+    await driver.openDatabase('a.db');
+    expect(getLastOpenedFileName()).toBe(firstFileName);
   });
 
   it('refuses a build without SQLCipher when encryption is required', async () => {
