@@ -42,6 +42,12 @@ function createScale(domain: number[], rangeStart: number, rangeEnd: number): (v
   return (value) => rangeStart + (span === 0 ? 0.5 : (value - min) / span) * (rangeEnd - rangeStart);
 }
 
+/** Moves a label at either end of the axis inwards, so that a long month name is not cut off. */
+function clampLabelCenter(x: number, label: string, chartWidth: number): number {
+  const halfWidth = (label.length * TICK_CHARACTER_WIDTH) / 2;
+  return Math.min(Math.max(x, halfWidth), chartWidth - halfWidth);
+}
+
 /** Drawn twice: the outline keeps the text readable where it crosses a line. */
 function PointLabel({ text }: { text: string }): ReactElement {
   const textProps = {
@@ -125,7 +131,13 @@ export function LineChart({ lines, guides, ticks, label }: ChartData & { label: 
             </G>
           ))}
           {shownTicks.map((tick) => (
-            <SvgText key={tick.x} {...textProps} x={scaleX(tick.x)} y={HEIGHT - 4} textAnchor="middle">
+            <SvgText
+              key={tick.x}
+              {...textProps}
+              x={clampLabelCenter(scaleX(tick.x), tick.label, width)}
+              y={HEIGHT - 4}
+              textAnchor="middle"
+            >
               {tick.label}
             </SvgText>
           ))}

@@ -11,8 +11,13 @@ interface TileAction {
   onPress: () => void;
 }
 
+/** In average letters. M and W are about half as wide again. */
+function estimateWordLength(word: string): number {
+  return word.length + (word.match(/[mw]/gi)?.length ?? 0) / 2;
+}
+
 function getMinWidthClass(label: string, fontScale: number): string {
-  const longestWordLength = Math.max(...label.split(' ').map((word) => word.length)) * fontScale;
+  const longestWordLength = Math.max(...label.split(' ').map(estimateWordLength)) * fontScale;
   if (longestWordLength <= 9) return 'basis-[5.25rem]';
   return longestWordLength <= 12 ? 'basis-[6.5rem]' : 'basis-[8.5rem]';
 }

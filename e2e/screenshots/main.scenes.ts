@@ -7,7 +7,7 @@ import { defineScene } from './scene';
 
 // A short tour for checking many languages and widths: `npm run screenshots -- main.scenes`.
 
-defineScene('main screens of a CHW', null, async ({ phone, page, t, capture }) => {
+defineScene('main screens of a CHW', null, async ({ phone, t, capture }) => {
   await expect(phone.getButton(t('common.continue'))).toBeVisible();
   await capture('main-welcome');
   await phone.signIn(TEST_LOGINS.chw);
@@ -42,9 +42,10 @@ defineScene('main screens of a CHW', null, async ({ phone, page, t, capture }) =
   await phone.getField(t('screenings.fields.weightKg')).fill('70');
   await phone.getField(t('screenings.fields.heightM')).fill('1.75');
   await enterBloodPressure(phone, 170, 96);
-  await page.getByRole('alert').scrollIntoViewIfNeeded();
+  const referButton = phone.getButton(t('screenings.referralPrompt'));
+  await referButton.scrollIntoViewIfNeeded();
   await capture('main-red-flag');
-  await page.getByRole('alert').getByRole('button').click();
+  await referButton.click();
   await expect(phone.getButton(t('referrals.create'))).toBeVisible();
   await capture('main-referral-form');
 });

@@ -78,7 +78,7 @@ export class Phone {
   }
 
   async openTab(name: string): Promise<void> {
-    await this.page.getByRole('tab', { name }).click();
+    await this.page.getByRole('tab', { name, exact: true }).click();
   }
 
   async chooseOption(name: string): Promise<void> {
