@@ -12,6 +12,8 @@ from babel import Locale
 OUTPUT_DIRECTORY = Path(__file__).parent.parent / "locales" / "cldr"
 LANGUAGES = ["en", "fr", "sw", "ha", "yo", "ig", "tw", "wo", "bm", "am", "zu", "so", "pt"]
 CLDR_LOCALES = {"en": "en_GB", "tw": "ak", "pt": "pt_MZ"}
+# CLDR's Akan data has the English abbreviation for Sunday.
+WEEKDAY_CORRECTIONS = {"Sun": "Kwasiada"}
 
 
 def build_locale_data(language: str) -> dict[str, object]:
@@ -19,12 +21,13 @@ def build_locale_data(language: str) -> dict[str, object]:
     skeletons = {name: pattern.pattern for name, pattern in locale.datetime_skeletons.items()}
     symbols = locale.number_symbols["latn"]
     english_names = Locale("en").territories
+    weekdays = [locale.days["format"]["wide"][day] for day in (6, 0, 1, 2, 3, 4, 5)]
     return {
         "decimalSeparator": symbols["decimal"],
         "groupSeparator": symbols["group"],
         "months": [locale.months["format"]["wide"][month] for month in range(1, 13)],
         "shortMonths": [locale.months["format"]["abbreviated"][month] for month in range(1, 13)],
-        "weekdays": [locale.days["format"]["wide"][day] for day in (6, 0, 1, 2, 3, 4, 5)],
+        "weekdays": [WEEKDAY_CORRECTIONS.get(name, name) for name in weekdays],
         "patterns": {
             "dayMonth": skeletons["MMMMd"],
             "dayMonthYear": locale.date_formats["long"].pattern,
