@@ -75,7 +75,8 @@ export function UnreferredScreeningsScreen(): ReactElement {
           title={patientName}
           details={[
             joinDetails(...redFlags.map((flag) => getFindingLabel(t, flag))),
-            joinDetails(formatDay(performedAt), chwName),
+            formatDay(performedAt),
+            chwName,
           ]}
           leading={<Avatar name={patientName} />}
           onPress={() => openScreening(id, patientId)}

@@ -34,7 +34,7 @@ export function ActionTiles({ actions }: { actions: TileAction[] }): ReactElemen
           aria-label={label}
           onPress={() => void onPress()}
           className={clsx(
-            'grow items-center gap-1.5 rounded-card border-2 border-border bg-surface px-1 py-2.5 active:bg-primary-subtle',
+            'grow items-center gap-1.5 rounded-card border-2 border-border bg-surface px-0.5 py-2.5 active:bg-primary-subtle',
             getMinWidthClass(label, fontScale),
           )}
         >
