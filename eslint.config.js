@@ -64,5 +64,9 @@ module.exports = defineConfig([
   restrictImports(PRODUCT_FILES, []),
   restrictImports(['components/**'], ['app']),
   restrictImports(['hooks/**', 'store/**'], ['app']),
-  restrictImports(['lib/**'], ['app', 'components', 'hooks', 'store'], ['react']),
+  restrictImports(
+    ['lib/**'],
+    ['app', 'components', 'hooks', 'store'],
+    [{ name: 'react', allowTypeImports: true }],
+  ),
 ]);

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -18,13 +19,17 @@ import { useUserSession } from './session';
 /** The prefix of every query on the API. A sync or an API write invalidates them all. */
 export const REMOTE_QUERY_KEY = ['remote'];
 
-/** Pauses while offline; `QueryView` then shows "Needs connection". */
+/** Pauses while offline, when `QueryView` shows "Needs connection". A hidden screen spends no data on refetching. */
 export function useRemoteQuery<Data>(
   key: QueryKey,
   request: (api: ApiClient) => Promise<Data>,
 ): UseQueryResult<Data> {
   const { api } = useUserSession();
-  return useQuery({ queryKey: [...REMOTE_QUERY_KEY, ...key], queryFn: () => request(api) });
+  return useQuery({
+    queryKey: [...REMOTE_QUERY_KEY, ...key],
+    queryFn: () => request(api),
+    subscribed: useIsFocused(),
+  });
 }
 
 /** A keyset-paged route as one array. */
@@ -36,6 +41,7 @@ export function useRemoteList<Item>(
   const { api } = useUserSession();
   return useInfiniteQuery({
     enabled: isEnabled,
+    subscribed: useIsFocused(),
     queryKey: [...REMOTE_QUERY_KEY, ...key],
     queryFn: ({ pageParam }) => requestPage(api, pageParam),
     initialPageParam: undefined as string | undefined,

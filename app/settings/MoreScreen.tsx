@@ -43,7 +43,7 @@ export function MoreScreen(): ReactElement {
       <ListCard>
         <ListRow
           title={user.fullName}
-          details={[describeMember(t, user), organization.name]}
+          details={[describeMember(t, user), organization.name, user.email]}
           leading={<Avatar name={user.fullName} />}
           onPress={() => navigation.navigate('Profile')}
         />

@@ -7,6 +7,9 @@ import { Icon } from './Icon';
 import type { Option } from './option';
 import { Text } from './Text';
 
+const SELECTED_STYLE = { color: 'primary-text', className: 'border-primary bg-primary-subtle' } as const;
+const SELECTED_DANGER_STYLE = { color: 'danger', className: 'border-danger bg-danger-subtle' } as const;
+
 interface ChoiceOption<Value> extends Option<Value> {
   /** Turns red when chosen. */
   isDanger?: boolean;
@@ -39,10 +42,7 @@ export function ChoiceField<Value>({
       >
         {options.map((option) => {
           const isSelected = option.value === value;
-          const selectedColor = option.isDanger ? 'danger' : 'primary-text';
-          const selectedClass = option.isDanger
-            ? 'border-danger bg-danger-subtle'
-            : 'border-primary bg-primary-subtle';
+          const selectedStyle = option.isDanger ? SELECTED_DANGER_STYLE : SELECTED_STYLE;
           return (
             <Pressable
               key={String(option.value)}
@@ -52,16 +52,16 @@ export function ChoiceField<Value>({
               className={clsx(
                 'min-h-12 max-w-full grow flex-row items-center gap-1.5 rounded-input border-2 p-2 active:opacity-70',
                 minWidthClass,
-                isSelected ? selectedClass : 'border-border bg-surface',
+                isSelected ? selectedStyle.className : 'border-border bg-surface',
               )}
             >
               <Icon
                 name={isSelected ? 'check-circle' : 'circle'}
                 size={18}
-                color={isSelected ? selectedColor : 'border-input'}
+                color={isSelected ? selectedStyle.color : 'border-input'}
               />
               <View className="shrink">
-                <Text variant="strong" color={isSelected ? selectedColor : 'text'}>
+                <Text variant="strong" color={isSelected ? selectedStyle.color : 'text'}>
                   {option.label}
                 </Text>
                 {option.description ? <Text variant="secondary">{option.description}</Text> : null}

@@ -1,7 +1,7 @@
 // Checks the app's and the server's strings. Usage: tsx dev/locales/check.ts [language...]
 import { existsSync, globSync, readFileSync } from 'node:fs';
 
-import { openSync, type Font } from 'fontkit';
+import { create as createFont, type Font } from 'fontkit';
 
 import { LANGUAGE_NAMES, LANGUAGES, type Language } from '@/lib/i18n/languages';
 
@@ -26,7 +26,7 @@ function readCatalog(path: string): Catalog {
 function findMissingGlyphs(texts: string[], fontPattern: string): string[] {
   const characters = [...new Set(texts.join('').replaceAll('\n', ''))];
   return globSync(fontPattern).flatMap((path) => {
-    const font = openSync(path) as Font;
+    const font = createFont(readFileSync(path)) as Font;
     const missing = characters.filter(
       (character) => !font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0),
     );

@@ -1,6 +1,7 @@
 import { Asset } from 'expo-asset';
 import { del, get, set } from 'idb-keyval';
 import initSqlJs from 'sql.js';
+import sqlWasm from 'sql.js/dist/sql-wasm-browser.wasm';
 
 import { DEV_ADDRESSES } from '@/dev/addresses';
 import { createSqlJsDriver } from '@/dev/sqlJsDriver';
@@ -13,7 +14,7 @@ import { PreviewDatePicker } from './PreviewDatePicker';
 import { previewSharing } from './sharing';
 
 function createBrowserSqlDriver(): SqlDriver {
-  const wasmUrl = Asset.fromModule(require('sql.js/dist/sql-wasm-browser.wasm')).uri;
+  const wasmUrl = Asset.fromModule(sqlWasm).uri;
   const driver = initSqlJs({ locateFile: () => wasmUrl }).then((SQL) =>
     createSqlJsDriver(SQL, { load: get, save: set, remove: del }),
   );

@@ -1,8 +1,8 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- require() evaluates a file only when its language is used. */
 import type { Language } from './languages';
 
 type CldrData = typeof import('@/locales/cldr/en.json');
 
+// Unlike an import, require() evaluates a file only when its language is used.
 const CLDR_LOADERS: Record<Language, () => CldrData> = {
   en: () => require('@/locales/cldr/en.json'),
   fr: () => require('@/locales/cldr/fr.json'),

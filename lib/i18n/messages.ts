@@ -1,8 +1,8 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- require() evaluates a file only when its language is used. */
 import type { Language } from './languages';
 
 export type Messages = typeof import('@/locales/en.json');
 
+// Unlike an import, require() evaluates a file only when its language is used.
 const MESSAGE_LOADERS: Record<Language, () => Messages> = {
   en: () => require('@/locales/en.json'),
   fr: () => require('@/locales/fr.json'),
