@@ -120,7 +120,9 @@ export function ReferralForm(props: ReferralFormProps): ReactElement {
       <FormField
         control={control}
         name="urgency"
-        render={(field) => <ChoiceField label={t('referrals.urgency')} options={urgencyOptions} {...field} />}
+        render={(field) => (
+          <ChoiceField isStacked label={t('referrals.urgency')} options={urgencyOptions} {...field} />
+        )}
       />
       <Text variant="secondary" className="-mt-1">
         {t('referrals.followUpNotice', { date: formatDate(getFollowUpDueDate(urgency, today)) })}

@@ -101,7 +101,7 @@ function OpenSheet({ title, onClose, badge, isContentDraggable = true, children 
           aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
-          className="gap-3 px-4 pt-1"
+          className="gap-3 px-4 pt-2.5"
           style={{ paddingBottom: insets.bottom + 16 }}
         >
           <View className="flex-row items-center gap-2">

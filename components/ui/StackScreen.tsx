@@ -36,9 +36,11 @@ export function StackScreen({
   const { fontScale } = useWindowDimensions();
   const titleVariant = title.length * fontScale > MAX_LARGE_TITLE_LENGTH ? 'section' : 'header';
   return (
-    <View className="flex-1 overflow-hidden bg-primary-strong" style={{ paddingTop: insets.top }}>
+    <View className="flex-1 bg-primary-strong" style={{ paddingTop: insets.top }}>
       {isFocused && <StatusBar style="light" />}
-      <View className="absolute -right-10 -top-16 h-44 w-44 rounded-full bg-primary/50" />
+      <View className="absolute inset-0 overflow-hidden">
+        <View className="absolute -right-10 -top-16 h-44 w-44 rounded-full bg-primary/50" />
+      </View>
       <View className="flex-row items-center gap-3 px-4 py-4">
         <IconButton
           icon="arrow-left"

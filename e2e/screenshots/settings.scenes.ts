@@ -48,8 +48,7 @@ defineScene('sync problems', null, async ({ phone, page, t, capture }) => {
 
   await phone.openTab(t('navigation.patients'));
   await page.getByRole('button', { name: 'Amina Okoro' }).click();
-  await phone.getButton(t('common.moreActions')).click();
-  await page.getByRole('button', { name: t('common.edit') }).click();
+  await phone.getButton(t('common.edit')).click();
   await phone.getField(t('patients.phone')).fill('0700 000 001');
   await phone.getButton(t('common.save')).click();
   await expect(phone.getButton(t('common.moreActions'))).toBeVisible();
