@@ -11,6 +11,7 @@ import { IconCircle } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { TabScreen } from '@/components/ui/TabScreen';
+import { Text } from '@/components/ui/Text';
 import { useAccount, useIsAdmin } from '@/hooks/account';
 import { useHasPin } from '@/hooks/pin';
 import { useSignOut } from '@/hooks/signOut';
@@ -43,10 +44,13 @@ export function MoreScreen(): ReactElement {
       <ListCard>
         <ListRow
           title={user.fullName}
-          details={[describeMember(t, user), organization.name, user.email]}
+          details={[describeMember(t, user), organization.name]}
           leading={<Avatar name={user.fullName} />}
           onPress={() => navigation.navigate('Profile')}
         />
+        <Text variant="secondary" className="px-2 py-2 text-center">
+          {user.email}
+        </Text>
       </ListCard>
       <ListCard>
         {links.map(({ route, icon, labelKey }) => (
