@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/routes';
+import { RedFlagSummary } from '@/components/screenings/RedFlagSummary';
 import { ReferralPromptSheet } from '@/components/screenings/ReferralPromptSheet';
 import { RestoredDraftBanner } from '@/components/screenings/RestoredDraftBanner';
 import type { BlockedAttempt } from '@/components/screenings/ScreeningField';
@@ -113,7 +114,7 @@ export function ScreeningSteps(props: ScreeningStepsProps): ReactElement {
     if (!isSaving) goBack();
   }, isFocused && !isSaved);
 
-  const footer = nextTemplate ? (
+  const actions = nextTemplate ? (
     <>
       <Text variant="secondary">{t('screenings.continueOnMaternalHint')}</Text>
       <Button
@@ -145,7 +146,12 @@ export function ScreeningSteps(props: ScreeningStepsProps): ReactElement {
       subtitle={caption}
       onBack={goBack}
       scrollKey={`${template.id}.${stepIndex}`}
-      footer={footer}
+      footer={
+        <>
+          <RedFlagSummary evaluation={evaluation} />
+          {actions}
+        </>
+      }
     >
       <StepProgress steps={template.steps} stepIndex={stepIndex} />
       {isRestored && <RestoredDraftBanner visitDate={visitDate} onDiscard={discardDraft} />}

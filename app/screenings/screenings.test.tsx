@@ -117,6 +117,13 @@ describe('the adult form', () => {
     expect(screen.getByText('Enter 40 to 300 mmHg.')).toBeOnTheScreen();
   });
 
+  test('a red flag stays in view on the next step', async () => {
+    await openAdultMeasurements();
+    await typeText('Systolic', '170');
+    await press('Next');
+    expect(screen.getByText('1 red flag · Urgent')).toBeOnTheScreen();
+  });
+
   test('a red flag is announced as it appears', async () => {
     await openAdultMeasurements();
     await typeText('Systolic', '170');

@@ -33,7 +33,7 @@ interface TaskRowProps {
 export function TaskRow({ task, details, action, onPress }: TaskRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDate, formatShortDate } = useFormat();
+  const { formatDate } = useFormat();
   const dueText = t('tasks.dueOn', { date: formatDate(task.dueDate) });
   const rowProps = {
     title: getTaskTitle(t, task),
@@ -48,7 +48,7 @@ export function TaskRow({ task, details, action, onPress }: TaskRowProps): React
       <View className="mt-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <TaskStatusChip task={task} />
         <Text variant="secondary" className="max-w-full">
-          {formatShortDate(task.dueDate)}
+          {formatDate(task.dueDate)}
         </Text>
       </View>
     </ListRow>

@@ -62,7 +62,7 @@ function SuggestionList(): ReactNode {
 function SuggestionRow({ suggestion }: { suggestion: Suggestion }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatShortDate } = useFormat();
+  const { formatDate } = useFormat();
   const { addVisit, dismissSuggestion } = useSuggestionActions(suggestion);
   const { reason, patientId, patientName, area, screenedAt } = suggestion;
   const { icon, tone } = REASON_APPEARANCES[reason];
@@ -76,7 +76,7 @@ function SuggestionRow({ suggestion }: { suggestion: Suggestion }): ReactElement
         <Text variant="label" color={TONE_FOREGROUNDS[tone]}>
           {t(`today.suggestions.reasons.${reason}`)}
         </Text>
-        <Text variant="secondary">{joinDetails(area, screenedAt && formatShortDate(screenedAt))}</Text>
+        <Text variant="secondary">{joinDetails(area, screenedAt && formatDate(screenedAt))}</Text>
       </ListRow>
       <View className="-mt-1.5 flex-row flex-wrap gap-x-2 pb-1.5 pl-16 pr-3.5">
         <RowButton
