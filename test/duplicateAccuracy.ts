@@ -1,5 +1,11 @@
 // Measures the duplicate warning on generated registrations. The names come from Faker's African locales.
-import { base, en, en_GH, en_NG, en_ZA, Faker, fr_SN, yo_NG, zu_ZA } from '@faker-js/faker';
+import type { Faker } from '@faker-js/faker';
+import { faker as en_GH } from '@faker-js/faker/locale/en_GH';
+import { faker as en_NG } from '@faker-js/faker/locale/en_NG';
+import { faker as en_ZA } from '@faker-js/faker/locale/en_ZA';
+import { faker as fr_SN } from '@faker-js/faker/locale/fr_SN';
+import { faker as yo_NG } from '@faker-js/faker/locale/yo_NG';
+import { faker as zu_ZA } from '@faker-js/faker/locale/zu_ZA';
 
 import { addCalendarDays } from '@/lib/dates';
 import { getAge, getAgeInDays, toAgeFields, type AgeFields } from '@/lib/patients/age';
@@ -118,7 +124,8 @@ export async function measureDuplicateAccuracy(
   localeName: keyof typeof NAME_LOCALES,
   seed: number,
 ): Promise<DuplicateAccuracy> {
-  const faker = new Faker({ locale: [NAME_LOCALES[localeName], en, base], seed });
+  const faker = NAME_LOCALES[localeName];
+  faker.seed(seed);
   const patients = Array.from({ length: PATIENT_COUNT }, () => generatePerson(faker));
   const { database } = await createTestWorkspace();
   await seedDatabase(database, { patient: patients });

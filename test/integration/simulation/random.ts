@@ -1,4 +1,4 @@
-import { base, Faker } from '@faker-js/faker';
+import { faker } from '@faker-js/faker/locale/base';
 
 export interface Random {
   /** True with the given probability. */
@@ -9,8 +9,9 @@ export interface Random {
   pickWeighted<Value>(entries: readonly { weight: number; value: Value }[]): Value;
 }
 
+/** Seeds the one shared generator, so a process runs one simulation at a time. */
 export function createRandom(seed: number): Random {
-  const faker = new Faker({ locale: base, seed });
+  faker.seed(seed);
   return {
     flip: (probability) => faker.datatype.boolean(probability),
     pickInteger: (limit) => faker.number.int(limit - 1),
