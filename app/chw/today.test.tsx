@@ -68,7 +68,7 @@ describe('tasks', () => {
   test('Upcoming lists a later task', async () => {
     await renderApp({ records: { task: [buildTask({ dueDate: '2026-01-20' })] } });
     await press('Upcoming · 1');
-    expect(await screen.findByText('20 Jan')).toBeOnTheScreen();
+    expect(await screen.findByText('20 January')).toBeOnTheScreen();
   });
 });
 
