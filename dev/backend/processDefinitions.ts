@@ -12,9 +12,12 @@ function definePythonProcess(
   return { name, command: PYTHON_PATH, args, cwd: SERVER_DIRECTORY, environment };
 }
 
-/** The API on gunicorn, as in production. WEB_CONCURRENCY sets the number of worker processes. */
+/**
+ * The API on gunicorn, as in production. WEB_CONCURRENCY sets the number of worker processes.
+ * With its default keep-alive of 2 s, gunicorn can close a connection just as a client reuses it.
+ */
 export function defineApi(environment: Environment, port: number): ProcessDefinition {
-  const command = `gunicorn --no-control-socket --preload --threads 4 --bind ${LOOPBACK_HOST}:${port} hodi_dev.api:create_dev_app()`;
+  const command = `gunicorn --no-control-socket --preload --threads 4 --keep-alive 600 --bind ${LOOPBACK_HOST}:${port} hodi_dev.api:create_dev_app()`;
   return { ...definePythonProcess('api', command, environment), port };
 }
 

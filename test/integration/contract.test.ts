@@ -1,14 +1,16 @@
 // Every test runs on the real API and on the fakes, so that the fakes cannot drift.
 
+import { startBackend, type Backend } from '@/dev/backend/startBackend';
+
 import { defineAuthContract } from './support/authContract';
-import { SETUP_TIMEOUT_MS, startTestBackend, type Backend } from './support/backend';
 import { connectRealServer, createFakeServer } from './support/servers';
 import { defineSyncContract } from './support/syncContract';
+import { SETUP_TIMEOUT_MS } from './support/timeouts';
 
 let backend: Backend;
 
 beforeAll(async () => {
-  backend = await startTestBackend();
+  backend = await startBackend();
 }, SETUP_TIMEOUT_MS);
 
 afterAll(() => backend.stop());

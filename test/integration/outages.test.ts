@@ -1,15 +1,16 @@
 import { createBackendEnvironment } from '@/dev/backend/environment';
 import { findFreePort, LOOPBACK_HOST } from '@/dev/backend/ports';
+import { startBackend, type Backend } from '@/dev/backend/startBackend';
 import { updatePatient } from '@/lib/patients/commands';
 import { saveScreening } from '@/lib/screenings/commands';
 import { resetVisibleRecords } from '@/lib/sync/pullPage';
 import { buildScreening } from '@/test/factories';
 
-import { SETUP_TIMEOUT_MS, startTestBackend, type Backend } from './support/backend';
 import { createPhone, type Phone } from './support/phones';
 import { readServerRecords } from './support/records';
 import { connectRealServer, createAdmin, createChw, PASSWORD } from './support/servers';
 import { TcpRelay } from './support/TcpRelay';
+import { SETUP_TIMEOUT_MS } from './support/timeouts';
 
 const SYNCED = { phase: 'idle', waitingCount: 0, needsAttentionCount: 0 };
 
@@ -38,7 +39,7 @@ beforeAll(async () => {
   // The relay must be able to read the statements.
   databaseUrl.searchParams.set('sslmode', 'disable');
   // No mail sink is started, so SMTP is unreachable in every test.
-  backend = await startTestBackend({
+  backend = await startBackend({
     withWorker: true,
     environment: { DATABASE_URL: databaseUrl.href, REDIS_URL: redisUrl.href },
   });

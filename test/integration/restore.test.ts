@@ -5,16 +5,17 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 
 import { PYTHON_PATH, SERVER_DIRECTORY } from '@/dev/backend/paths';
+import { startBackend, type Backend } from '@/dev/backend/startBackend';
 import { saveFacility } from '@/lib/facilities/commands';
 import { updatePatient } from '@/lib/patients/commands';
 import { changeReferralStatus, createReferral } from '@/lib/referrals/commands';
 import { saveScreening } from '@/lib/screenings/commands';
 import { buildFacility, buildReferral, buildScreening } from '@/test/factories';
 
-import { SETUP_TIMEOUT_MS, startTestBackend, type Backend } from './support/backend';
 import { createPhone, type Phone } from './support/phones';
 import { readServerRecords, type Records } from './support/records';
 import { connectRealServer, createAdmin, createChw } from './support/servers';
+import { SETUP_TIMEOUT_MS } from './support/timeouts';
 
 const runCommand = promisify(execFile);
 const backupDirectory = mkdtempSync(path.join(tmpdir(), 'hodi-backup-'));
@@ -88,7 +89,7 @@ const scenarios: { organization: Organization; recordsBeforeRestore: Records }[]
 
 // One restore serves every test, each with an organization of its own.
 beforeAll(async () => {
-  backend = await startTestBackend();
+  backend = await startBackend();
   const organizations = [];
   for (let count = 0; count < SYNC_ORDERS.length + 2; count++) organizations.push(await setUpOrganization());
   await runCommand('pg_dump', ['--format', 'custom', '--file', backupPath, backend.databaseUrl]);

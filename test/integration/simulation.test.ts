@@ -1,6 +1,8 @@
+import { startBackend, type Backend } from '@/dev/backend/startBackend';
+
 import { runSimulation } from './simulation/runSimulation';
-import { SETUP_TIMEOUT_MS, startTestBackend, type Backend } from './support/backend';
 import { connectRealServer } from './support/servers';
+import { SETUP_TIMEOUT_MS } from './support/timeouts';
 
 const FIRST_SEED = Number(process.env.SIMULATION_FIRST_SEED ?? 1);
 const SEED_COUNT = Number(process.env.SIMULATION_SEED_COUNT ?? 5);
@@ -10,7 +12,7 @@ let backend: Backend;
 
 beforeAll(async () => {
   // Small pages let faults and other phones' writes fall between the pages of one pull.
-  backend = await startTestBackend({ environment: { PULL_PAGE_SIZE: '12' } });
+  backend = await startBackend({ environment: { PULL_PAGE_SIZE: '12' } });
 }, SETUP_TIMEOUT_MS);
 
 afterAll(() => backend.stop());

@@ -1,0 +1,1 @@
+export const SETUP_TIMEOUT_MS = 300_000;
