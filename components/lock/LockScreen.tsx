@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,8 +17,6 @@ import { useAppDispatch } from '@/store/hooks';
 import { endSession } from '@/store/sessionSlice';
 
 import { PinPad } from './PinPad';
-
-const MILLISECONDS_PER_MINUTE = 60_000;
 
 export function LockScreen({ onUnlock }: { onUnlock: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -42,7 +41,7 @@ export function LockScreen({ onUnlock }: { onUnlock: () => void }): ReactElement
     setError(
       result.outcome === 'wrong'
         ? t('lock.wrongPin')
-        : t('lock.delayed', { count: Math.ceil(result.remainingMs / MILLISECONDS_PER_MINUTE) }),
+        : t('lock.delayed', { count: Math.ceil(result.remainingMs / millisecondsInMinute) }),
     );
   }
 

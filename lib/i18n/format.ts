@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import type { TFunction } from 'i18next';
@@ -13,7 +14,6 @@ import {
 import { loadCldrData } from './cldr';
 import type { Language } from './languages';
 
-const MILLISECONDS_PER_MINUTE = 60_000;
 const MAX_FRACTION_DIGITS = 3;
 
 export interface Formatter {
@@ -58,7 +58,7 @@ export function formatNumber(language: Language, value: number, fractionDigits?:
 }
 
 function describeElapsedTime(t: TFunction, start: Date, now: Date): string {
-  const minuteCount = Math.floor((now.getTime() - start.getTime()) / MILLISECONDS_PER_MINUTE);
+  const minuteCount = Math.floor((now.getTime() - start.getTime()) / millisecondsInMinute);
   if (minuteCount < 1) return t('common.justNow');
   if (minuteCount < 60) return t('common.minutesAgo', { count: minuteCount });
   if (minuteCount < 24 * 60) return t('common.hoursAgo', { count: Math.floor(minuteCount / 60) });
